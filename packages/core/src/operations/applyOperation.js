@@ -1,0 +1,73 @@
+function applyChange(target, { action, path, value }) {
+  const [key, ...remainingPath] = path;
+  if (remainingPath.length > 0) {
+    // A change inside a removed entry must not recreate the entry.
+    if (!Object.hasOwn(target, key)) return target;
+    return { ...target, [key]: applyChange(target[key], { action, path: remainingPath, value }) };
+  }
+  const result = { ...target };
+  if (action === 'set') result[key] = value;
+  if (action === 'unset') delete result[key];
+  if (action === 'add') result[key] = [...new Set([...target[key], value])];
+  if (action === 'remove') result[key] = target[key].filter((element) => element !== value);
+  return result;
+}
+
+/** Keeps the order of insertion, as arrayUnion and arrayRemove do on the direct route. */
+function getParticipantIds({ participants, participantIds = [] }) {
+  const remainingIds = participantIds.filter((personId) => Object.hasOwn(participants, personId));
+  return [...new Set([...remainingIds, ...Object.keys(participants)])];
+}
+
+export function applyPatch(record, patch) {
+  const patched = patch.reduce(applyChange, record);
+  if (patched.participants === record.participants) return patched;
+  return { ...patched, participantIds: getParticipantIds(patched) };
+}
+
+/** Adds the metadata and derived fields of a new record to complete `values`. */
+export function buildRecord(
+  collection,
+  recordId,
+  values,
+  { agencyId, userId, now, operationId = null },
+) {
+  return {
+    ...values,
+    ...(collection === 'events' && { participantIds: getParticipantIds(values) }),
+    ...(collection === 'people' && { accountState: null }),
+    id: recordId,
+    agencyId,
+    createdBy: userId,
+    createdAt: now,
+    updatedAt: now,
+    revision: 1,
+    deleted: false,
+    deletedAt: null,
+    lastOperationId: operationId,
+  };
+}
+
+/**
+ * Returns the record after `operation`, or `record` itself where the operation has no effect:
+ * a repeated create, delete or restore, or a change to a missing or deleted record.
+ */
+export function applyOperation(record, operation, context) {
+  const { id: operationId, kind, collection, recordId } = operation;
+  if (kind === 'create')
+    return (
+      record ?? buildRecord(collection, recordId, operation.values, { ...context, operationId })
+    );
+
+  const expectsDeleted = kind === 'restore';
+  if (!record || record.deleted !== expectsDeleted) return record;
+
+  const metadata = {
+    updatedAt: context.now,
+    revision: record.revision + 1,
+    lastOperationId: operationId,
+  };
+  if (kind === 'delete') return { ...record, ...metadata, deleted: true, deletedAt: context.now };
+  if (kind === 'restore') return { ...record, ...metadata, deleted: false, deletedAt: null };
+  return { ...applyPatch(record, operation.patch), ...metadata };
+}

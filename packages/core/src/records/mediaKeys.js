@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+export const mediaKeySchema = z
+  .string()
+  .regex(/^[\w-]{1,128}\/[\w-]{1,128}\/[\w-]{1,128}\.(jpg|png)$/, 'Invalid media key');
+
+export function createMediaKey({ agencyId, recordId, fileId, mime }) {
+  return `${agencyId}/${recordId}/${fileId}.${mime === 'image/png' ? 'png' : 'jpg'}`;
+}
+
+export function getThumbnailKey(mediaKey) {
+  return mediaKey.replace(/\.(jpg|png)$/, '.thumb.jpg');
+}
+
+export function getMediaKeys(collection, record) {
+  if (collection === 'people') return record.photoKeys;
+  if (collection === 'events')
+    return Object.values(record.attachments).map(({ storageKey }) => storageKey);
+  return [];
+}
+
+export function hasForeignMediaKey(collection, record) {
+  const prefix = `${record.agencyId}/${record.id}/`;
+  const mediaKeys = [...getMediaKeys(collection, record), record.coverPhotoKey].filter(Boolean);
+  return mediaKeys.some((mediaKey) => !mediaKey.startsWith(prefix));
+}
