@@ -1,0 +1,2 @@
+export * from './photos.js';
+export * from './roster.js';

@@ -1,0 +1,3 @@
+export * from './foldText.js';
+export * from './names.js';
+export * from './numbers.js';
