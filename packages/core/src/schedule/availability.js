@@ -1,0 +1,42 @@
+import { getLocalInterval, hasOverlap } from '../time/index.js';
+import { createEventBooking, isCancelled } from './entries.js';
+
+const AVAILABILITY_BY_STATE = { option: 'option', confirmed: 'booked', unavailable: 'unavailable' };
+const PRECEDENCE = ['free', 'option', 'booked', 'unavailable'];
+
+function applyBooking(availability, booking) {
+  const candidate = AVAILABILITY_BY_STATE[booking.state];
+  return PRECEDENCE.indexOf(candidate) > PRECEDENCE.indexOf(availability)
+    ? candidate
+    : availability;
+}
+
+/**
+ * Returns 'free', 'option', 'booked' or 'unavailable' for `interval`, `{start, end, allDay?}` as
+ * stored. `excludedEventId` is the event being edited.
+ */
+export function getAvailability(index, personId, interval, excludedEventId = null) {
+  return index
+    .getActiveBookings(getLocalInterval(interval), personId)
+    .filter((booking) => booking.bookOut || booking.id !== excludedEventId)
+    .reduce(applyBooking, 'free');
+}
+
+/** Maps everyone who is not free to their availability. The cost is independent of the roster size. */
+export function getAvailabilityByPerson(index, interval, excludedEventId = null) {
+  const localInterval = getLocalInterval(interval);
+  const eventBookings = index
+    .getEventEntries(localInterval)
+    .filter((entry) => !isCancelled(entry) && entry.id !== excludedEventId)
+    .flatMap(({ event }) =>
+      index.getActiveParticipantIds(event).map((personId) => createEventBooking(event, personId)),
+    )
+    .filter((booking) => hasOverlap(booking, localInterval));
+
+  const availabilityByPerson = new Map();
+  for (const booking of [...eventBookings, ...index.getBookOutEntries(localInterval)]) {
+    const availability = availabilityByPerson.get(booking.personId) ?? 'free';
+    availabilityByPerson.set(booking.personId, applyBooking(availability, booking));
+  }
+  return availabilityByPerson;
+}

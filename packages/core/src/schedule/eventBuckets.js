@@ -1,0 +1,122 @@
+import { DAY_MS, isOnEvent } from '../records/index.js';
+import { hasOverlap } from '../time/index.js';
+import { compareEntries, createEventBooking, createEventEntry } from './entries.js';
+
+const getDayNumber = (time) => Math.floor(time / DAY_MS);
+
+/** The events that touch one UTC day. Sorting and grouping by person are deferred until read. */
+class DayBucket {
+  constructor(dayNumber) {
+    this.dayNumber = dayNumber;
+    this.entries = [];
+    this.invalidate();
+  }
+
+  invalidate() {
+    this.sortedEntries = null;
+    this.eventsByPerson = null;
+  }
+
+  add(entry) {
+    this.entries.push(entry);
+    this.invalidate();
+  }
+
+  remove(entry) {
+    this.entries.splice(this.entries.indexOf(entry), 1);
+    this.invalidate();
+  }
+
+  /** Returns the same array until the bucket changes, so it can key a cache. */
+  getSortedEntries() {
+    this.sortedEntries ??= [...this.entries].sort(compareEntries);
+    return this.sortedEntries;
+  }
+
+  getPersonEvents(personId) {
+    this.eventsByPerson ??= groupEventsByPerson(this.entries);
+    return this.eventsByPerson.get(personId) ?? [];
+  }
+
+  /** An entry is in every bucket that it touches; only the first one within `interval` reports it. */
+  isFirstBucketOf(entry, interval) {
+    return (
+      hasOverlap(entry, interval) &&
+      getDayNumber(Math.max(entry.start, interval.start)) === this.dayNumber
+    );
+  }
+}
+
+function groupEventsByPerson(entries) {
+  const eventsByPerson = new Map();
+  for (const { event } of entries) {
+    for (const personId of Object.keys(event.participants)) {
+      if (!isOnEvent(event, personId)) continue;
+      if (eventsByPerson.has(personId)) eventsByPerson.get(personId).push(event);
+      else eventsByPerson.set(personId, [event]);
+    }
+  }
+  return eventsByPerson;
+}
+
+/** Indexes events by day and, within each day, by person. */
+export function createEventBuckets(events) {
+  const entriesById = new Map();
+  const buckets = new Map();
+
+  function removeEntry(entry) {
+    entriesById.delete(entry.id);
+    for (let day = getDayNumber(entry.start); day <= getDayNumber(entry.end - 1); day += 1) {
+      const bucket = buckets.get(day);
+      bucket.remove(entry);
+      if (bucket.entries.length === 0) buckets.delete(day);
+    }
+  }
+
+  function addEntry(entry) {
+    entriesById.set(entry.id, entry);
+    for (let day = getDayNumber(entry.start); day <= getDayNumber(entry.end - 1); day += 1) {
+      if (!buckets.has(day)) buckets.set(day, new DayBucket(day));
+      buckets.get(day).add(entry);
+    }
+  }
+
+  function setRecord(eventId, event) {
+    if (entriesById.has(eventId)) removeEntry(entriesById.get(eventId));
+    if (event && !event.deleted) addEntry(createEventEntry(event));
+  }
+
+  /** Returns the non-empty buckets that touch `interval`, in order. Its bounds may be infinite. */
+  function getBuckets({ start, end }) {
+    const firstDay = getDayNumber(start);
+    const lastDay = getDayNumber(end - 1);
+    const dayCount = lastDay - firstDay + 1;
+    if (dayCount > buckets.size) {
+      return [...buckets.values()]
+        .filter(({ dayNumber }) => dayNumber >= firstDay && dayNumber <= lastDay)
+        .sort((first, second) => first.dayNumber - second.dayNumber);
+    }
+    return Array.from({ length: dayCount }, (_, offset) => buckets.get(firstDay + offset)).filter(
+      Boolean,
+    );
+  }
+
+  function getEntries(interval) {
+    return getBuckets(interval).flatMap((bucket) =>
+      bucket.getSortedEntries().filter((entry) => bucket.isFirstBucketOf(entry, interval)),
+    );
+  }
+
+  function getBookings(interval, personId) {
+    return getBuckets(interval).flatMap((bucket) =>
+      bucket
+        .getPersonEvents(personId)
+        .map((event) => createEventBooking(event, personId))
+        .filter((booking) => bucket.isFirstBucketOf(booking, interval))
+        .sort(compareEntries),
+    );
+  }
+
+  events.forEach((event) => setRecord(event.id, event));
+  return { setRecord, getBuckets, getEntries, getBookings, getCount: () => entriesById.size };
+}

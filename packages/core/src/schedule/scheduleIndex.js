@@ -1,0 +1,91 @@
+import { isOnEvent } from '../records/index.js';
+import { createBookOutTable } from './bookOutTable.js';
+import { compareEntries, isCancelled } from './entries.js';
+import { createEventBuckets } from './eventBuckets.js';
+
+const TABLE_FACTORIES = { events: createEventBuckets, bookOuts: createBookOutTable };
+const OBSERVED_COLLECTIONS = ['events', 'bookOuts', 'people'];
+
+/**
+ * Indexes the events and book-outs of `store` for the current time zone. Each table is built on
+ * first use and then updated per change. Every `interval` is `{start, end}` in instants, and every
+ * result is sorted by start.
+ */
+export function createScheduleIndex(store) {
+  const listeners = new Set();
+  let tables = {};
+  let version = 0;
+
+  const getStoreVersion = () => OBSERVED_COLLECTIONS.map((name) => store.getVersion(name)).join();
+  const initialStoreVersion = getStoreVersion();
+  const isPersonDeleted = (personId) => store.getRecord('people', personId)?.deleted === true;
+
+  function getTable(collection) {
+    tables[collection] ??= TABLE_FACTORIES[collection](store.getRecords(collection));
+    return tables[collection];
+  }
+
+  function notifyListeners() {
+    version += 1;
+    listeners.forEach((listener) => listener());
+  }
+
+  /** Starts following the store, and returns the function that stops it. */
+  function connect() {
+    if (getStoreVersion() !== initialStoreVersion) {
+      tables = {};
+      notifyListeners();
+    }
+    const unsubscribers = OBSERVED_COLLECTIONS.map((collection) =>
+      store.subscribe(collection, (changes) => {
+        changes.forEach(({ id, current }) => tables[collection]?.setRecord(id, current));
+        notifyListeners();
+      }),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  /** Includes cancelled events. With `personId`, returns that person's bookings, in their slots. */
+  function getEventEntries(interval, personId = null) {
+    if (!personId) return getTable('events').getEntries(interval);
+    return isPersonDeleted(personId) ? [] : getTable('events').getBookings(interval, personId);
+  }
+
+  function getBookOutEntries(interval, personId = null) {
+    return getTable('bookOuts')
+      .getBookings(interval, personId)
+      .filter((booking) => !isPersonDeleted(booking.personId));
+  }
+
+  /** Returns what occupies the person: their book-outs and their non-cancelled events. */
+  function getActiveBookings(interval, personId) {
+    return [...getEventEntries(interval, personId), ...getBookOutEntries(interval, personId)]
+      .filter((booking) => !isCancelled(booking))
+      .sort(compareEntries);
+  }
+
+  /** Lists the participants of a saved or draft event who are neither released nor deleted. */
+  function getActiveParticipantIds(event) {
+    return Object.keys(event.participants).filter(
+      (personId) => isOnEvent(event, personId) && !isPersonDeleted(personId),
+    );
+  }
+
+  return {
+    connect,
+    subscribe,
+    getEventEntries,
+    getBookOutEntries,
+    getActiveBookings,
+    getActiveParticipantIds,
+    getVersion: () => version,
+    getEventCount: () => getTable('events').getCount(),
+    getDayBuckets: (interval) => getTable('events').getBuckets(interval),
+    getRecord: (collection, id) => store.getRecord(collection, id),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './dayKeys.js';
+export * from './intervals.js';
+export * from './months.js';
+export * from './timeFormat.js';

@@ -1,0 +1,19 @@
+import moment from 'moment';
+import { countDaysBetween, getWeekStart, listDays } from './dayKeys.js';
+
+export function getMonthStart(dayKey) {
+  return `${dayKey.slice(0, 8)}01`;
+}
+
+/** Clamps the day to the length of the target month. */
+export function addMonths(dayKey, monthCount) {
+  return moment.utc(dayKey).add(monthCount, 'months').format('YYYY-MM-DD');
+}
+
+/** Lists the days of the whole weeks that cover the month of `dayKey`. */
+export function listMonthGridDays(dayKey, firstWeekday) {
+  const monthStart = getMonthStart(dayKey);
+  const firstDay = getWeekStart(monthStart, firstWeekday);
+  const weekCount = Math.ceil(countDaysBetween(firstDay, addMonths(monthStart, 1)) / 7);
+  return listDays(firstDay, weekCount * 7);
+}
