@@ -1,0 +1,2 @@
+export * from './wallTime.js';
+export * from './zoneNames.js';
