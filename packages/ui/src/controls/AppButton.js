@@ -1,0 +1,56 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button } from 'react-native-paper';
+import { radii, spacing, TOUCH_TARGET, typography } from '../theme/scales';
+import { useAppTheme } from '../theme/themeContext';
+
+const PAPER_MODES = {
+  primary: 'contained',
+  danger: 'contained',
+  secondary: 'outlined',
+  tonal: 'contained-tonal',
+  text: 'text',
+};
+
+const renderSpinner = ({ color }) => <ActivityIndicator aria-hidden color={color} />;
+
+/** While `loading`, presses are ignored but the button keeps its colour and keyboard focus. */
+export function AppButton({
+  label,
+  variant = 'primary',
+  icon,
+  loading = false,
+  compact = false,
+  onPress,
+  style,
+  'aria-label': accessibleName = label,
+  ...buttonProps
+}) {
+  const { colors } = useAppTheme();
+  const dangerColors = variant === 'danger' && {
+    buttonColor: colors.error,
+    textColor: colors.onError,
+  };
+  return (
+    <Button
+      mode={PAPER_MODES[variant]}
+      icon={loading ? renderSpinner : icon}
+      accessibilityLabel={accessibleName}
+      onPress={() => {
+        if (!loading) onPress();
+      }}
+      style={[styles.button, style]}
+      contentStyle={compact ? styles.compactContent : styles.content}
+      labelStyle={compact && typography.label}
+      {...dangerColors}
+      {...buttonProps}
+    >
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { maxWidth: '100%', borderRadius: radii.xl },
+  content: { minHeight: TOUCH_TARGET + spacing.xs },
+  compactContent: { minHeight: TOUCH_TARGET },
+});

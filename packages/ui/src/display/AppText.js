@@ -1,0 +1,15 @@
+import { StyleSheet, Text } from 'react-native';
+import { typography } from '../theme/scales';
+import { createThemedStyles } from '../theme/themeContext';
+
+const variantStyles = StyleSheet.create(typography);
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
+/** `color` is a key of the theme's colours, or a value taken from a tone or tint. */
+export function AppText({ variant = 'body', color = 'text', style, ...textProps }) {
+  const colorStyle = useColorStyles()[color] ?? { color };
+  return <Text style={[variantStyles[variant], colorStyle, style]} {...textProps} />;
+}

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../controls/Touchable';
+import { radii, spacing, TOUCH_TARGET } from '../theme/scales';
+import { useAppTheme } from '../theme/themeContext';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const TONE_ICONS = { error: 'alert', warning: 'alert', success: 'check-circle-outline' };
+
+/** An inline message. `children` is text, which may hold nested Text. */
+export function Callout({ tone = 'primary', icon, title, actionLabel, onAction, style, children }) {
+  const { background, text } = useAppTheme().tones[tone];
+  return (
+    <View style={[styles.callout, { backgroundColor: background }, style]}>
+      <Icon
+        name={icon ?? TONE_ICONS[tone] ?? 'information-outline'}
+        size={18}
+        color={text}
+        style={styles.icon}
+      />
+      <View role={tone === 'error' ? 'alert' : undefined} style={styles.message}>
+        {title ? (
+          <AppText variant="captionStrong" color={text}>
+            {title}
+          </AppText>
+        ) : null}
+        {children ? (
+          <AppText variant="caption" color={text}>
+            {children}
+          </AppText>
+        ) : null}
+      </View>
+      {actionLabel && onAction ? (
+        <Touchable onPress={onAction} style={styles.action}>
+          <AppText variant="captionStrong" color={text} style={styles.actionLabel}>
+            {actionLabel}
+          </AppText>
+        </Touchable>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+  },
+  icon: { marginTop: 13 },
+  message: { flex: 1, gap: spacing.xxs, paddingVertical: 13 },
+  action: {
+    minWidth: TOUCH_TARGET,
+    maxWidth: '40%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+  },
+  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+});

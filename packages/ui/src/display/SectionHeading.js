@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../controls/Touchable';
+import { spacing, TOUCH_TARGET } from '../theme/scales';
+import { AppText } from './AppText';
+
+/** `actionName` is the accessible name, for when several sections share one `actionLabel`. */
+export function SectionHeading({ title, detail, actionLabel, actionName, onAction, style }) {
+  return (
+    <View style={[styles.row, style]}>
+      <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {detail ? <AppText color="textSecondary">{detail}</AppText> : null}
+      {actionLabel && onAction ? (
+        <Touchable aria-label={actionName} onPress={onAction} style={styles.action}>
+          <AppText variant="label" color="primary">
+            {actionLabel}
+          </AppText>
+        </Touchable>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the heading nearer to its own section than to the previous one.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: TOUCH_TARGET,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+  title: { flex: 1 },
+  action: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

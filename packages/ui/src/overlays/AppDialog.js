@@ -1,0 +1,60 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppButton } from '../controls/AppButton';
+import { AppText } from '../display/AppText';
+import { radii, spacing } from '../theme/scales';
+import { createThemedStyles } from '../theme/themeContext';
+import { Overlay } from './Overlay';
+
+/** `actions` are AppButton props; the last one is the primary button unless it names a `variant`. */
+export function AppDialog({ visible, title, message, actions = [], onDismiss, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+
+  const buttons = actions.filter(Boolean);
+  const safeArea = { marginTop: insets.top, marginBottom: insets.bottom };
+  return (
+    <Overlay label={title} onDismiss={onDismiss} style={[styles.position, safeArea]}>
+      <View style={styles.dialog}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <AppText role="heading" aria-level={2} variant="title">
+            {title}
+          </AppText>
+          {message ? <AppText color="textSecondary">{message}</AppText> : null}
+          {children}
+        </ScrollView>
+        <View style={styles.actions}>
+          {buttons.map((button, index) => (
+            <AppButton
+              key={index}
+              compact
+              {...button}
+              variant={button.variant ?? (index === buttons.length - 1 ? 'primary' : 'text')}
+            />
+          ))}
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  position: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    flexShrink: 1,
+    borderRadius: radii.xl,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+}));

@@ -1,0 +1,33 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { createThemedStyles } from '../theme/themeContext';
+import { ModalLayer } from './ModalLayer';
+
+/** The base of dialogs, sheets and menus. `style` positions `children` in the area above the keyboard. */
+export function Overlay({ label, dimmed = true, onDismiss, style, children }) {
+  const styles = useStyles();
+  const dismissOverlay = () => onDismiss?.();
+  return (
+    <Portal>
+      <ModalLayer label={label} onDismiss={dismissOverlay}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={(event) => {
+            // A touch browser would otherwise click whatever the closed overlay uncovers.
+            event.preventDefault();
+            dismissOverlay();
+          }}
+          style={[StyleSheet.absoluteFill, dimmed && styles.backdrop]}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.area}>
+          <View style={[styles.area, style]}>{children}</View>
+        </KeyboardAvoidingView>
+      </ModalLayer>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  area: { flex: 1, pointerEvents: 'box-none' },
+}));

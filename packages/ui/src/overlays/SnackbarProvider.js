@@ -1,0 +1,59 @@
+import { createContext, useCallback, useContext, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { radii, TOUCH_TARGET } from '../theme/scales';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+const SnackbarContext = createContext(null);
+
+/** Returns `showSnackbar(message, { actionLabel, onAction })`. A new message replaces the current one. */
+export function useSnackbar() {
+  return useContext(SnackbarContext);
+}
+
+export function SnackbarProvider({ children }) {
+  const [snackbar, setSnackbar] = useState({ key: 0, isVisible: false });
+
+  const showSnackbar = useCallback((message, options) => {
+    setSnackbar(({ key }) => ({ ...options, message, key: key + 1, isVisible: true }));
+  }, []);
+
+  const action = snackbar.actionLabel
+    ? {
+        label: snackbar.actionLabel,
+        onPress: () => snackbar.onAction(),
+        contentStyle: styles.action,
+      }
+    : undefined;
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      <Snackbar
+        key={snackbar.key}
+        visible={snackbar.isVisible}
+        action={action}
+        duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+        onDismiss={() =>
+          setSnackbar((current) =>
+            current.key === snackbar.key ? { ...current, isVisible: false } : current,
+          )
+        }
+        wrapperStyle={[styles.wrapper, !action && styles.passThrough]}
+        style={styles.snackbar}
+      >
+        {snackbar.message}
+      </Snackbar>
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Above the tab bar or a screen's footer.
+  wrapper: { bottom: 68, alignSelf: 'center', maxWidth: 520 },
+  passThrough: { pointerEvents: 'none' },
+  snackbar: { borderRadius: radii.md },
+  action: { minHeight: TOUCH_TARGET },
+});
