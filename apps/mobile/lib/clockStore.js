@@ -1,11 +1,8 @@
 import { MINUTE_MS } from '@callboard/core/records';
 import { getDayKey } from '@callboard/core/time';
-import { getCalendars } from 'expo-localization';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-// expo-localization numbers weekdays from 1 for Sunday, and returns null where a browser cannot tell.
-const EXPO_MONDAY = 2;
+import { readClockSettings } from './clockSettings';
 
 const listeners = new Set();
 let snapshot = null;
@@ -13,15 +10,8 @@ let timer;
 let appStateSubscription;
 
 function readClock() {
-  const [{ uses24hourClock, firstWeekday, timeZone }] = getCalendars();
   const now = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
-  return {
-    now,
-    today: getDayKey(now),
-    timeZone,
-    uses24HourClock: uses24hourClock ?? true,
-    firstWeekday: (firstWeekday ?? EXPO_MONDAY) - 1,
-  };
+  return { now, today: getDayKey(now), ...readClockSettings() };
 }
 
 function scheduleRefresh() {

@@ -26,3 +26,23 @@ export function getAgenda(index, { now, personId = null, limit = Infinity }) {
   }
   return { days, hasMore: false };
 }
+
+/** Returns `[{dayKey, eventIds}]` for ordered `entries`, each listed once, on the day it starts. */
+export function groupEntriesByDay(entries) {
+  const days = [];
+  for (const { id, start } of entries) {
+    const dayKey = getDayKey(start);
+    if (days.at(-1)?.dayKey !== dayKey) days.push({ dayKey, eventIds: [] });
+    days.at(-1).eventIds.push(id);
+  }
+  return days;
+}
+
+/** The counterpart of `getAgenda` for one person's events that have ended, latest first. */
+export function getPastAgenda(index, { now, personId, limit }) {
+  const entries = index
+    .getEventEntries({ start: -Infinity, end: now }, personId)
+    .filter((entry) => entry.end <= now)
+    .reverse();
+  return { days: groupEntriesByDay(entries.slice(0, limit)), hasMore: entries.length > limit };
+}

@@ -1,5 +1,5 @@
-import { getLocalInterval, hasOverlap } from '../time/index.js';
-import { createEventBooking, isCancelled } from './entries.js';
+import { getLocalInterval } from '../time/index.js';
+import { isCancelled } from './entries.js';
 
 const AVAILABILITY_BY_STATE = { option: 'option', confirmed: 'booked', unavailable: 'unavailable' };
 const PRECEDENCE = ['free', 'option', 'booked', 'unavailable'];
@@ -24,17 +24,9 @@ export function getAvailability(index, personId, interval, excludedEventId = nul
 
 /** Maps everyone who is not free to their availability. The cost is independent of the roster size. */
 export function getAvailabilityByPerson(index, interval, excludedEventId = null) {
-  const localInterval = getLocalInterval(interval);
-  const eventBookings = index
-    .getEventEntries(localInterval)
-    .filter((entry) => !isCancelled(entry) && entry.id !== excludedEventId)
-    .flatMap(({ event }) =>
-      index.getActiveParticipantIds(event).map((personId) => createEventBooking(event, personId)),
-    )
-    .filter((booking) => hasOverlap(booking, localInterval));
-
   const availabilityByPerson = new Map();
-  for (const booking of [...eventBookings, ...index.getBookOutEntries(localInterval)]) {
+  for (const booking of index.getAllBookings(getLocalInterval(interval))) {
+    if (isCancelled(booking) || (booking.event && booking.id === excludedEventId)) continue;
     const availability = availabilityByPerson.get(booking.personId) ?? 'free';
     availabilityByPerson.set(booking.personId, applyBooking(availability, booking));
   }

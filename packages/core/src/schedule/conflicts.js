@@ -1,4 +1,4 @@
-import { createEventBooking, isCancelled } from './entries.js';
+import { compareEntries, createEventBooking, isCancelled } from './entries.js';
 
 /** A conflict is a 'warning' (amber) if either side is only an option, and else an 'error' (red). */
 function createConflict(booking, other) {
@@ -30,4 +30,23 @@ export function getEventConflicts(index, event) {
 export function getWorstSeverity(conflicts) {
   if (conflicts.length === 0) return null;
   return conflicts.some(({ severity }) => severity === 'error') ? 'error' : 'warning';
+}
+
+/**
+ * Returns `{severity, bookings}` for one person: the bookings in `interval` that have a conflict,
+ * and those they conflict with.
+ */
+export function getPersonConflicts(index, personId, interval) {
+  const conflicts = [];
+  const bookingsByRecord = new Map();
+  for (const booking of index.getActiveBookings(interval, personId)) {
+    for (const conflict of getBookingConflicts(index, booking)) {
+      conflicts.push(conflict);
+      for (const side of [booking, conflict.other]) {
+        bookingsByRecord.set(side.event ?? side.bookOut, side);
+      }
+    }
+  }
+  const bookings = [...bookingsByRecord.values()].sort(compareEntries);
+  return { severity: getWorstSeverity(conflicts), bookings };
 }

@@ -1,7 +1,7 @@
 import moment from 'moment';
+import { ALL_TIME } from '../time/index.js';
 import { compareIds, createEventBooking } from './entries.js';
 
-const ALL_TIME = { start: -Infinity, end: Infinity };
 const LAST = Number.MAX_SAFE_INTEGER;
 
 const getOptionOrder = (event, personId) => event.participants[personId].optionOrder ?? LAST;

@@ -1,10 +1,14 @@
 import { isOnEvent } from '../records/index.js';
+import { hasOverlap } from '../time/index.js';
 import { createBookOutTable } from './bookOutTable.js';
-import { compareEntries, isCancelled } from './entries.js';
+import { compareEntries, createEventBooking, isCancelled } from './entries.js';
 import { createEventBuckets } from './eventBuckets.js';
 
 const TABLE_FACTORIES = { events: createEventBuckets, bookOuts: createBookOutTable };
 const OBSERVED_COLLECTIONS = ['events', 'bookOuts', 'people'];
+
+const isNameChange = ({ previous, current }) =>
+  previous?.fullName !== current?.fullName || previous?.deleted !== current?.deleted;
 
 /**
  * Indexes the events and book-outs of `store` for the current time zone. Each table is built on
@@ -15,6 +19,7 @@ export function createScheduleIndex(store) {
   const listeners = new Set();
   let tables = {};
   let version = 0;
+  let nameVersion = 0;
 
   const getStoreVersion = () => OBSERVED_COLLECTIONS.map((name) => store.getVersion(name)).join();
   const initialStoreVersion = getStoreVersion();
@@ -34,11 +39,13 @@ export function createScheduleIndex(store) {
   function connect() {
     if (getStoreVersion() !== initialStoreVersion) {
       tables = {};
+      nameVersion += 1;
       notifyListeners();
     }
     const unsubscribers = OBSERVED_COLLECTIONS.map((collection) =>
       store.subscribe(collection, (changes) => {
         changes.forEach(({ id, current }) => tables[collection]?.setRecord(id, current));
+        if (collection === 'people' && changes.some(isNameChange)) nameVersion += 1;
         notifyListeners();
       }),
     );
@@ -76,16 +83,37 @@ export function createScheduleIndex(store) {
     );
   }
 
+  /** Omits hidden people. A shared copy carries the names that its reader cannot look up. */
+  function getParticipantNames(event) {
+    return getActiveParticipantIds(event).flatMap(
+      (personId) =>
+        store.getRecord('people', personId)?.fullName ?? event.participants[personId].name ?? [],
+    );
+  }
+
+  /** Returns everyone's bookings and book-outs, including cancelled events. */
+  function getAllBookings(interval) {
+    return getEventEntries(interval)
+      .flatMap(({ event }) =>
+        getActiveParticipantIds(event).map((personId) => createEventBooking(event, personId)),
+      )
+      .filter((booking) => hasOverlap(booking, interval))
+      .concat(getBookOutEntries(interval))
+      .sort(compareEntries);
+  }
+
   return {
     connect,
     subscribe,
     getEventEntries,
     getBookOutEntries,
     getActiveBookings,
+    getAllBookings,
     getActiveParticipantIds,
+    getParticipantNames,
+    getNameVersion: () => nameVersion,
     getVersion: () => version,
     getEventCount: () => getTable('events').getCount(),
     getDayBuckets: (interval) => getTable('events').getBuckets(interval),
-    getRecord: (collection, id) => store.getRecord(collection, id),
   };
 }

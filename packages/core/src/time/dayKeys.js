@@ -1,5 +1,7 @@
 import { DAY_MS } from '../records/index.js';
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 // A day key is a calendar date, 'YYYY-MM-DD'. Arithmetic on keys runs in UTC, where every day has
 // 24 hours. These functions run for every row and cell, so they use Date instead of moment.
 

@@ -1,5 +1,7 @@
 import { addDays, getDayKey, getDayStart, getUtcDayKey, getUtcDayStart } from './dayKeys.js';
 
+export const ALL_TIME = { start: -Infinity, end: Infinity };
+
 /** Intervals are half-open, so adjacent ones do not overlap. */
 export function hasOverlap(first, second) {
   return first.start < second.end && second.start < first.end;

@@ -1,0 +1,30 @@
+import { getDaysInterval } from '../time/index.js';
+
+/** Maps each type id to the ids of its events in `interval`, in order of start. */
+export function groupEventIdsByType(index, interval, personId) {
+  const eventIdsByType = new Map();
+  for (const { id, event } of index.getEventEntries(interval, personId)) {
+    if (!eventIdsByType.has(event.typeId)) eventIdsByType.set(event.typeId, []);
+    eventIdsByType.get(event.typeId).push(id);
+  }
+  return eventIdsByType;
+}
+
+// A type's mark takes the first of these statuses that one of its events has.
+const MARK_PRECEDENCE = ['confirmed', 'draft', 'done', 'cancelled'];
+
+/** Returns `{eventCount, countsByStatus, marks}` with one mark, `{typeId, status}`, per event type. */
+export function getDaySummary(index, dayKey, personId) {
+  const entries = index.getEventEntries(getDaysInterval(dayKey), personId);
+  const countsByStatus = {};
+  const marksByType = new Map();
+  for (const status of MARK_PRECEDENCE) {
+    for (const { event } of entries) {
+      if (event.status !== status) continue;
+      const { typeId } = event;
+      countsByStatus[status] = (countsByStatus[status] ?? 0) + 1;
+      if (!marksByType.has(typeId)) marksByType.set(typeId, { typeId, status });
+    }
+  }
+  return { eventCount: entries.length, countsByStatus, marks: [...marksByType.values()] };
+}
