@@ -1,0 +1,6 @@
+export * from './duration.js';
+export * from './eventForm.js';
+export * from './eventTimes.js';
+export * from './eventTypes.js';
+export * from './participants.js';
+export * from './slots.js';

@@ -1,0 +1,3 @@
+export * from './applyTemplate.js';
+export * from './templateForm.js';
+export * from './templateList.js';
