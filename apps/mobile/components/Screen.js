@@ -1,0 +1,75 @@
+import { ButtonRow, createThemedStyles, FAB_CLEARANCE, spacing } from '@callboard/ui';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePane } from '../navigation/paneContext';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader } from './ScreenHeader';
+
+const MAX_CONTENT_WIDTH = 720;
+
+/**
+ * The frame of every screen: header, offline banner, safe areas, keyboard avoidance and footer.
+ * With `scroll={false}`, `children` fill the body and scroll by themselves. Without a `title`
+ * there is no header.
+ */
+export function Screen({ title, actions, subheader, scroll = true, footer, fab, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isTab, isSplit } = usePane();
+  const hasTabBarBelow = isTab && !isSplit;
+  const hasBannerBeside = isSplit && !isTab;
+  const bottomInset = hasTabBarBelow ? 0 : insets.bottom;
+
+  return (
+    // The keyboard covers the bottom inset, so the offset takes that padding back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View style={[title !== undefined && styles.header, { paddingTop: insets.top }]}>
+        {title !== undefined && <ScreenHeader title={title} actions={actions} />}
+        {subheader}
+      </View>
+      {!hasBannerBeside && <OfflineBanner />}
+      <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content, fab && styles.contentAboveFab]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {fab}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+          <ButtonRow style={styles.column}>{footer}</ButtonRow>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { borderBottomWidth: 1, borderBottomColor: colors.line, backgroundColor: colors.surface },
+  body: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xl },
+  contentAboveFab: { paddingBottom: FAB_CLEARANCE },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));

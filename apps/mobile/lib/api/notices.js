@@ -1,0 +1,5 @@
+export function createNoticesApi(callFunction) {
+  return {
+    notifyParticipants: (input) => callFunction('notifyParticipants', input),
+  };
+}
