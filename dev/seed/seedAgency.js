@@ -48,6 +48,7 @@ export async function seedAgency({ auth, firestore }, { id = randomUUID(), name,
     state = 'active',
     invitedBy = adminId,
     person,
+    pushTokens,
   }) {
     const account = {
       id: userId,
@@ -64,6 +65,9 @@ export async function seedAgency({ auth, firestore }, { id = randomUUID(), name,
     await auth.setCustomUserClaims(userId, { agencyId: id, role });
     // The account precedes the person, whose trigger writes shared copies only if there is one.
     await ref.collection('accounts').doc(userId).set(account);
+    if (pushTokens) {
+      await firestore.doc(`${ref.path}/accounts/${userId}/private/push`).set({ pushTokens });
+    }
     await addRecord(
       'people',
       { kind: role === 'talent' ? 'talent' : 'staff', fullName, email, ...person },
