@@ -1,0 +1,5 @@
+import { singleTab } from '@callboard/sync';
+
+export function createStorageTabs() {
+  return singleTab;
+}

@@ -1,0 +1,4 @@
+export { wipeUserStorage } from './accountStorage.js';
+export { selectEventChildren, selectInterval, selectRecord } from './copy/queries.js';
+export { createSyncEngine } from './engine.js';
+export { singleTab } from './singleTab.js';

@@ -1,0 +1,48 @@
+import { applyOperation } from '@callboard/core/operations';
+import { getOrInsert, getRecordKey } from '../support/collections.js';
+
+/**
+ * Lays queued operations over server records. An acknowledged operation stays in the overlay until
+ * the server record reaches its `revision`; `onSettled(entry)` is called at that moment.
+ */
+export function createOverlay({ identity, onSettled }) {
+  const entriesByRecord = new Map();
+  // Ids of operations that a snapshot has shown to be processed before their result arrived.
+  const processedIds = new Set();
+
+  function setEntry(entry) {
+    const { operation } = entry;
+    getOrInsert(entriesByRecord, getRecordKey(operation), () => new Map()).set(operation.id, entry);
+  }
+
+  function removeEntry({ operation }) {
+    const recordKey = getRecordKey(operation);
+    const entries = entriesByRecord.get(recordKey);
+    processedIds.delete(operation.id);
+    if (entries?.delete(operation.id) && entries.size === 0) entriesByRecord.delete(recordKey);
+  }
+
+  function getEntries(collection, recordId) {
+    return [...(entriesByRecord.get(getRecordKey({ collection, recordId }))?.values() ?? [])];
+  }
+
+  function applyOverlay(collection, recordId, serverRecord) {
+    if (entriesByRecord.size === 0) return serverRecord;
+    const entries = getEntries(collection, recordId);
+    const lastProcessedIndex = entries.findIndex(
+      ({ operation }) => operation.id === serverRecord?.lastOperationId,
+    );
+    let record = serverRecord;
+    entries.forEach((entry, index) => {
+      const { operation, state, revision, queuedAt } = entry;
+      if (index <= lastProcessedIndex) processedIds.add(operation.id);
+      if (state === 'applied' && revision <= (serverRecord?.revision ?? 0)) onSettled(entry);
+      else if (!processedIds.has(operation.id)) {
+        record = applyOperation(record, operation, { ...identity, now: queuedAt });
+      }
+    });
+    return record;
+  }
+
+  return { setEntry, removeEntry, getEntries, applyOverlay };
+}

@@ -1,0 +1,48 @@
+import { parseStoredJson, QUEUE_PREFIX } from '../accountStorage.js';
+import { splitIntoChunks } from '../support/collections.js';
+
+const QUEUE_FORMAT_VERSION = 1;
+const KEYS_PER_READ = 500;
+
+/** A damaged entry, or one from a later format, is listed as refused with its stored text. */
+function createUnreadableEntry(key, text) {
+  return {
+    operation: { id: key.slice(QUEUE_PREFIX.length), kind: 'unreadable', text },
+    sequence: 0,
+    queuedAt: null,
+    label: '',
+    state: 'refused',
+    refusal: { reason: 'unreadable', message: 'This version of Callboard cannot read this change' },
+  };
+}
+
+function parseEntry(key, text) {
+  const stored = parseStoredJson(text);
+  const isReadable = stored?.formatVersion === QUEUE_FORMAT_VERSION && stored.entry?.operation;
+  return isReadable ? stored.entry : createUnreadableEntry(key, text);
+}
+
+/** Returns the stored entries in the order in which they were queued. */
+export async function readEntries(storage) {
+  const entries = [];
+  for (const keys of splitIntoChunks(await storage.listKeys(QUEUE_PREFIX), KEYS_PER_READ)) {
+    const texts = await storage.getMany(keys);
+    texts.forEach((text, index) => {
+      if (text !== null) entries.push(parseEntry(keys[index], text));
+    });
+  }
+  return entries.sort((first, second) => first.sequence - second.sequence);
+}
+
+export function writeEntries(storage, entries) {
+  return storage.setMany(
+    entries.map((entry) => [
+      QUEUE_PREFIX + entry.operation.id,
+      JSON.stringify({ formatVersion: QUEUE_FORMAT_VERSION, entry }),
+    ]),
+  );
+}
+
+export function deleteEntries(storage, operationIds) {
+  return storage.removeMany(operationIds.map((id) => QUEUE_PREFIX + id));
+}

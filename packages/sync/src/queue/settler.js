@@ -1,0 +1,46 @@
+import { createQuery, selectRecord } from '../copy/queries.js';
+import { createDelayedTask } from '../support/delayedTask.js';
+
+const SNAPSHOT_TIMEOUT_MS = 5000;
+
+/**
+ * Settles acknowledged operations whose snapshot does not arrive, because the record is outside the
+ * window or the account can no longer view it.
+ */
+export function createSettler(context) {
+  const { queueState, copy, replicator, transport, retryRunner, clock, scope } = context;
+  let previouslyAppliedEntries = new Set();
+
+  async function settleEntry(entry) {
+    const selector = selectRecord(entry.operation.collection, entry.operation.recordId);
+    const results = await retryRunner.runTask(scope, () =>
+      Promise.all(
+        copy
+          .getReplicas(selector.collection)
+          .map(({ source }) => transport.fetchQuery(createQuery(source, selector))),
+      ),
+    );
+    if (queueState.getEntry(entry.operation.id) !== entry) return;
+    if (results.flat().length > 0) replicator.requestSelection(selector);
+    else queueState.setEntries([{ ...entry, state: 'settled' }]);
+  }
+
+  async function settleOverdueEntries() {
+    for (const entry of previouslyAppliedEntries) {
+      if (queueState.getEntry(entry.operation.id) === entry) await settleEntry(entry);
+    }
+    previouslyAppliedEntries = new Set(queueState.getEntries('applied'));
+    scheduleCheck();
+  }
+
+  const scheduleTask = createDelayedTask(
+    { clock, scope, delayMs: SNAPSHOT_TIMEOUT_MS },
+    settleOverdueEntries,
+  );
+
+  function scheduleCheck() {
+    if (queueState.countEntries('applied') > 0) scheduleTask();
+  }
+
+  return { scheduleCheck };
+}

@@ -1,0 +1,130 @@
+import { createMutex } from '../support/mutex.js';
+import { groupRefusedEntries } from './dependencies.js';
+import { deleteEntries, readEntries, writeEntries } from './queueStorage.js';
+
+const getOperationIds = (entries) => entries.map(({ operation }) => operation.id);
+
+/** Changes the queue: first in storage, then in memory, then in the account's other tabs. */
+export function createWriteQueue({ queueState, storage, shardStorage, tabs, clock }) {
+  const runExclusive = createMutex();
+  let lastSequence = 0;
+
+  function adoptEntries(entries) {
+    for (const { sequence } of entries) lastSequence = Math.max(lastSequence, sequence);
+    queueState.setEntries(entries);
+  }
+
+  function publishEntries(entries) {
+    if (entries.length === 0) return;
+    tabs.postMessage({ entries, removedIds: [] });
+    adoptEntries(entries);
+  }
+
+  function storeEntries(entries) {
+    return shardStorage.writeWithEviction(() => writeEntries(storage, entries));
+  }
+
+  function createPendingEntry({ operation, label }) {
+    lastSequence += 1;
+    return { operation, label, sequence: lastSequence, queuedAt: clock.now(), state: 'pending' };
+  }
+
+  function getRefusedEntries(operationIds) {
+    const selectedIds = new Set(operationIds);
+    return groupRefusedEntries(queueState.getEntries('refused'))
+      .filter((group) => group.some(({ operation }) => selectedIds.has(operation.id)))
+      .flat();
+  }
+
+  /** Reads the entries that this tab does not hold in their stored state. */
+  async function loadEntries() {
+    const storedEntries = await readEntries(storage);
+    adoptEntries(
+      storedEntries.filter(({ operation, state }) => {
+        const knownState = queueState.getEntry(operation.id)?.state;
+        return knownState !== state && knownState !== 'applied' && knownState !== 'settled';
+      }),
+    );
+  }
+
+  /** `getDrafts()` returns `[{ operation, label }]`. It runs after all earlier changes to the queue. */
+  async function appendOperations(getDrafts) {
+    const entries = getDrafts().map(createPendingEntry);
+    try {
+      await storeEntries(entries);
+    } catch (error) {
+      // A save that reports failure must not be sent after a restart.
+      await deleteEntries(storage, getOperationIds(entries));
+      throw error;
+    }
+    publishEntries(entries);
+  }
+
+  // An acknowledgement is not stored: after a restart the operation is resent and finds its receipt.
+  async function recordResults(results) {
+    const entries = results.flatMap(({ operationId, status, revision, reason, message }) => {
+      const entry = queueState.getEntry(operationId);
+      if (entry?.state !== 'pending') return [];
+      return status === 'applied'
+        ? { ...entry, state: 'applied', revision }
+        : { ...entry, state: 'refused', refusal: { reason, message } };
+    });
+    await storeEntries(entries.filter(({ state }) => state === 'refused'));
+    publishEntries(entries);
+  }
+
+  async function removeSettledEntries(entries) {
+    if (entries.length === 0) return;
+    const sortedEntries = [...entries].sort((first, second) => first.sequence - second.sequence);
+    await deleteEntries(storage, getOperationIds(sortedEntries));
+    // A tab that opened after the acknowledgement still holds these entries as pending.
+    const appliedEntries = entries.map((entry) => ({ ...entry, state: 'applied' }));
+    tabs.postMessage({ entries: appliedEntries, removedIds: [] });
+    queueState.removeEntries(getOperationIds(entries));
+  }
+
+  async function retryOperations(operationIds) {
+    const entries = getRefusedEntries(operationIds)
+      .filter(({ operation }) => operation.kind !== 'unreadable')
+      .map(createPendingEntry);
+    // One at a time, so that storage and memory agree if a write fails.
+    const storedEntries = [];
+    try {
+      for (const entry of entries) {
+        await storeEntries([entry]);
+        storedEntries.push(entry);
+      }
+    } finally {
+      publishEntries(storedEntries);
+    }
+  }
+
+  async function discardOperations(operationIds) {
+    // Dependents go first, so that an interruption leaves none without its create.
+    const removedIds = getOperationIds(getRefusedEntries(operationIds)).reverse();
+    await deleteEntries(storage, removedIds);
+    tabs.postMessage({ entries: [], removedIds });
+    queueState.removeEntries(removedIds);
+  }
+
+  function receiveMessage({ entries, removedIds }) {
+    adoptEntries(
+      entries.filter(
+        ({ operation, state }) =>
+          state !== 'applied' || queueState.getEntry(operation.id)?.state === 'pending',
+      ),
+    );
+    queueState.removeEntries(removedIds);
+  }
+
+  const makeExclusive = (change) => (input) => runExclusive(() => change(input));
+  return {
+    loadEntries: makeExclusive(loadEntries),
+    appendOperations: makeExclusive(appendOperations),
+    recordResults: makeExclusive(recordResults),
+    removeSettledEntries: makeExclusive(removeSettledEntries),
+    retryOperations: makeExclusive(retryOperations),
+    discardOperations: makeExclusive(discardOperations),
+    receiveMessage: makeExclusive(receiveMessage),
+  };
+}
