@@ -19,10 +19,11 @@ export function getBookingConflicts(index, booking) {
  * Returns `[{personId, severity, other}]`, where `other` is the overlapping booking. `event` is a
  * record or an unsaved `{id?, start, end, allDay, status, participants}`.
  */
-export function getEventConflicts(index, event) {
+export function getEventConflicts(index, event, onlyPersonId = null) {
   if (!(event.start < event.end)) return [];
   return index
     .getActiveParticipantIds(event)
+    .filter((personId) => !onlyPersonId || personId === onlyPersonId)
     .flatMap((personId) => getBookingConflicts(index, createEventBooking(event, personId)));
 }
 

@@ -1,7 +1,9 @@
 export * from './agenda.js';
 export * from './availability.js';
 export * from './conflicts.js';
+export * from './describeEntry.js';
 export { getParticipantInterval, getSlotInterval } from './entries.js';
+export * from './eventOverview.js';
 export * from './eventSearch.js';
 export * from './options.js';
 export * from './plannerLayout.js';

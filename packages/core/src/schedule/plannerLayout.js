@@ -1,7 +1,9 @@
-import { getDaysInterval, getMinuteOfDay, MINUTES_PER_DAY } from '../time/index.js';
+import { getDayKey, getDaysInterval, getMinuteOfDay, MINUTES_PER_DAY } from '../time/index.js';
 import { packLanes } from './lanes.js';
 
 const OVERFLOW_MINUTES = 60;
+const WORKDAY_START_HOUR = 8;
+const HOURS_BEFORE_NOW = 3;
 
 const coversDay = (entry, day) => entry.start <= day.start && entry.end >= day.end;
 
@@ -30,4 +32,11 @@ export function getPlannerBlocks(index, { dayKey, personId, maxLaneCount, minMin
       return { start, end: Math.max(endMinute, start + minMinutes), entry };
     });
   return packLanes(items, { maxLaneCount, overflowLength: OVERFLOW_MINUTES });
+}
+
+/** Returns the hour at the top of the timeline: the working day's start, moved to keep `now` in view. */
+export function getPlannerStartHour(dayKey, now) {
+  if (dayKey !== getDayKey(now)) return WORKDAY_START_HOUR;
+  const currentHour = Math.floor(getMinuteOfDay(now) / 60);
+  return Math.min(currentHour, Math.max(WORKDAY_START_HOUR, currentHour - HOURS_BEFORE_NOW));
 }

@@ -23,6 +23,7 @@ export function createScheduleIndex(store) {
 
   const getStoreVersion = () => OBSERVED_COLLECTIONS.map((name) => store.getVersion(name)).join();
   const initialStoreVersion = getStoreVersion();
+  const getPersonName = (personId) => store.getRecord('people', personId)?.fullName;
   const isPersonDeleted = (personId) => store.getRecord('people', personId)?.deleted === true;
 
   function getTable(collection) {
@@ -86,8 +87,7 @@ export function createScheduleIndex(store) {
   /** Omits hidden people. A shared copy carries the names that its reader cannot look up. */
   function getParticipantNames(event) {
     return getActiveParticipantIds(event).flatMap(
-      (personId) =>
-        store.getRecord('people', personId)?.fullName ?? event.participants[personId].name ?? [],
+      (personId) => getPersonName(personId) ?? event.participants[personId].name ?? [],
     );
   }
 
@@ -111,6 +111,7 @@ export function createScheduleIndex(store) {
     getAllBookings,
     getActiveParticipantIds,
     getParticipantNames,
+    getPersonName,
     getNameVersion: () => nameVersion,
     getVersion: () => version,
     getEventCount: () => getTable('events').getCount(),

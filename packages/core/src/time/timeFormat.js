@@ -1,7 +1,13 @@
 import moment from 'moment';
 import { HOUR_MS } from '../records/index.js';
-import { countDaysBetween, getDayKey, getDayOfMonth, getUtcDayStart } from './dayKeys.js';
-import { getDayRange } from './intervals.js';
+import { toWallTime } from '../zones/index.js';
+import {
+  countDaysBetween,
+  getDayKey,
+  getDayOfMonth,
+  getUtcDayKey,
+  getUtcDayStart,
+} from './dayKeys.js';
 import { getMonthStart } from './months.js';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -26,6 +32,17 @@ export function formatLongDay(dayKey) {
   return formatDayKey(dayKey, 'dddd D MMMM YYYY');
 }
 
+/** "January 2027" */
+export function formatMonth(dayKey) {
+  return formatDayKey(dayKey, 'MMMM YYYY');
+}
+
+/** Lists "Mon", "Tue", ... from `firstWeekday`. */
+export function listWeekdayNames(firstWeekday) {
+  const names = moment.weekdaysShort();
+  return [...names.slice(firstWeekday), ...names.slice(0, firstWeekday)];
+}
+
 /** "14–16 Jan" or "30 Jan – 2 Feb" */
 export function formatDayRange(firstDay, lastDay) {
   const lastText = formatWithOptionalYear(lastDay, 'D MMM');
@@ -40,22 +57,31 @@ export function formatRelativeDay(dayKey, today) {
   return RELATIVE_DAY_NAMES[countDaysBetween(today, dayKey)] ?? formatDayKey(dayKey, 'dddd');
 }
 
-/** Returns the formatters that depend on the 12/24-hour setting. All use the device's time zone. */
+/** Returns the formatters that depend on the 12/24-hour setting. They use the device's time zone. */
 export function createTimeFormat({ uses24HourClock }) {
-  const formatTime = (time) => moment(time).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
+  const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm A';
+  const formatTime = (time) => moment(time).format(timePattern);
   const formatHour = (hour) => moment.utc(hour * HOUR_MS).format(uses24HourClock ? 'HH:mm' : 'h A');
   const formatDateTime = (time) => `${formatDay(getDayKey(time))}, ${formatTime(time)}`;
-  const formatTimeRange = ({ start, end, allDay }) =>
-    allDay ? 'All day' : `${formatTime(start)}–${formatTime(end)}`;
+  const formatZonedTime = (time, timeZone) =>
+    timeZone ? moment.utc(toWallTime(time, timeZone)).format(timePattern) : formatTime(time);
 
-  function formatInterval(interval) {
-    const { firstDay, lastDay } = getDayRange(interval);
-    if (interval.allDay) {
-      const days = firstDay === lastDay ? [firstDay] : [firstDay, lastDay];
-      return `${days.map(formatDay).join(' – ')}, all day`;
-    }
-    if (firstDay === lastDay) return `${formatDay(firstDay)}, ${formatTimeRange(interval)}`;
-    return `${formatDateTime(interval.start)} – ${formatDateTime(interval.end)}`;
+  /** "10:00–13:00", on the clocks of `timeZone` if one is given. */
+  function formatTimeRange({ start, end, allDay }, timeZone = null) {
+    if (allDay) return 'All day';
+    return `${formatZonedTime(start, timeZone)}–${formatZonedTime(end, timeZone)}`;
+  }
+
+  /** "Thu 14 Jan, 10:00–13:00", on the clocks of `timeZone` if one is given. */
+  function formatInterval(interval, timeZone = null) {
+    const { start, end, allDay } = interval;
+    const [firstDay, lastDay, endDay] = [start, end - 1, end].map((time) =>
+      formatDay(getUtcDayKey(allDay ? time : toWallTime(time, timeZone))),
+    );
+    if (allDay) return `${firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`}, all day`;
+    if (firstDay === lastDay) return `${firstDay}, ${formatTimeRange(interval, timeZone)}`;
+    const [startTime, endTime] = [start, end].map((time) => formatZonedTime(time, timeZone));
+    return `${firstDay}, ${startTime} – ${endDay}, ${endTime}`;
   }
 
   return { formatTime, formatHour, formatDateTime, formatTimeRange, formatInterval };

@@ -1,0 +1,91 @@
+import { getCardTimes, getEventOverview, getParticipantInterval } from '@callboard/core/schedule';
+import { getZoneCity, isAbroad } from '@callboard/core/zones';
+import { AppText, Panel, radii, spacing } from '@callboard/ui';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useRecord } from '../../context/agency';
+import { useScheduleQuery } from '../../context/schedule';
+import { useEventType } from '../../lib/useEventType';
+import { useTimeFormat } from '../../lib/useTimeFormat';
+import { EventTags } from './EventTags';
+import { ParticipantAvatars } from './ParticipantAvatars';
+
+const TIME_COLUMN_WIDTHS = { hours24: 54, hours12: 70 };
+
+/** EventCard without navigation, which is unavailable inside a dialog. */
+export function EventCardView({ eventId, personId, ...contentProps }) {
+  const event = useRecord('events', eventId);
+  if (!event || event.deleted) return null;
+  const readerId = event.shared ? event.personId : null;
+  return <CardContent event={event} personId={personId ?? readerId} {...contentProps} />;
+}
+
+function CardContent({ event, dayKey, personId, onPress }) {
+  const timeFormat = useTimeFormat();
+  const type = useEventType(event.typeId);
+  const overview = useScheduleQuery(
+    (index) => getEventOverview(index, event, personId),
+    [event, personId],
+  );
+  const interval = getParticipantInterval(event, personId);
+  const [mainTime, ...otherTimes] = getCardTimes(interval, dayKey, timeFormat);
+  const columnWidth = TIME_COLUMN_WIDTHS[timeFormat.uses24HourClock ? 'hours24' : 'hours12'];
+
+  return (
+    <Panel padded={false} onPress={onPress} style={styles.card}>
+      <View style={{ minWidth: columnWidth * PixelRatio.getFontScale() }}>
+        <AppText variant="label">{mainTime}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {otherTimes.join('\n')}
+        </AppText>
+      </View>
+      <View style={[styles.typeBar, { backgroundColor: type.tint.solid }]} />
+      <View style={styles.body}>
+        <AppText
+          variant="subheading"
+          numberOfLines={2}
+          style={event.status === 'cancelled' && styles.cancelledTitle}
+        >
+          {event.title}
+        </AppText>
+        <DetailLine parts={[type.name, event.location]} />
+        {overview.hasSlot && (
+          <DetailLine parts={['Call time', `Event: ${timeFormat.formatTimeRange(event)}`]} />
+        )}
+        {isAbroad(event) && (
+          <DetailLine
+            parts={[
+              `${timeFormat.formatTimeRange(interval, event.timeZone)} in ${getZoneCity(event.timeZone)}`,
+            ]}
+          />
+        )}
+        <View style={styles.footer}>
+          <ParticipantAvatars event={event} personIds={overview.participantIds} />
+          <EventTags event={event} severity={overview.severity} optionRank={overview.optionRank} />
+        </View>
+      </View>
+    </Panel>
+  );
+}
+
+function DetailLine({ parts }) {
+  return (
+    <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+      {parts.filter(Boolean).join(' · ')}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  typeBar: { width: 4, marginLeft: spacing.sm, marginRight: spacing.md, borderRadius: radii.full },
+  body: { flex: 1 },
+  cancelledTitle: { textDecorationLine: 'line-through' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    marginTop: 6,
+  },
+});

@@ -1,0 +1,18 @@
+import { formatRank } from '@callboard/core/schedule';
+import { Tag } from '@callboard/ui';
+import { useIsPending } from '../../context/agency';
+import { EventStatusTag } from '../EventStatusTag';
+
+/** "Confirmed" is the default state, so any other tag replaces it. */
+export function EventTags({ event, severity, optionRank }) {
+  const isPending = useIsPending('events', event.id);
+  const hasOtherTag = isPending || severity !== null || optionRank !== null;
+  return (
+    <>
+      {isPending && <Tag label="Waiting to sync" icon="cloud-upload-outline" />}
+      {optionRank !== null && <Tag label={`${formatRank(optionRank)} option`} tone="primary" />}
+      {severity !== null && <Tag label="Conflict" icon="alert" tone={severity} />}
+      {(event.status !== 'confirmed' || !hasOtherTag) && <EventStatusTag status={event.status} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { EVENT_STATUS_LABELS } from '../records/index.js';
+import { getDayRange } from '../time/index.js';
+import { getBookingConflicts, getWorstSeverity } from './conflicts.js';
+import { getParticipantInterval } from './entries.js';
+import { getEventOverview } from './eventOverview.js';
+import { formatRank } from './options.js';
+
+const CONFLICT_LABELS = { error: 'Conflict', warning: 'Option conflict' };
+
+function describeBookOut(index, booking) {
+  return {
+    title: [index.getPersonName(booking.personId), 'Unavailable'].filter(Boolean).join(' · '),
+    interval: booking.bookOut,
+    status: null,
+    rankLabel: null,
+    stateLabels: [],
+    severity: getWorstSeverity(getBookingConflicts(index, booking)),
+  };
+}
+
+function describeEvent(index, { event, personId }) {
+  const { severity, optionRank } = getEventOverview(index, event, personId);
+  const rankLabel = optionRank && formatRank(optionRank);
+  return {
+    title: event.title,
+    interval: getParticipantInterval(event, personId),
+    status: event.status,
+    rankLabel,
+    stateLabels: [
+      event.status !== 'confirmed' && EVENT_STATUS_LABELS[event.status],
+      rankLabel && `${rankLabel} option`,
+    ].filter(Boolean),
+    severity,
+  };
+}
+
+/** Returns the text and state of a block. `accessibleName` has in words what its style conveys. */
+export function describeEntry(index, entry, { formatTimeRange, formatInterval }) {
+  const describe = entry.bookOut ? describeBookOut : describeEvent;
+  const { interval, ...description } = describe(index, entry);
+  const { firstDay, lastDay } = getDayRange(interval);
+  const timeText = firstDay === lastDay ? formatTimeRange(interval) : formatInterval(interval);
+  const { title, stateLabels, severity } = description;
+  const accessibleName = [title, timeText, ...stateLabels, CONFLICT_LABELS[severity]]
+    .filter(Boolean)
+    .join(', ');
+  return { ...description, firstDay, timeText, accessibleName };
+}
