@@ -1,0 +1,23 @@
+import { onCall } from 'firebase-functions/https';
+import { createError, getErrorMessage } from './errors.js';
+
+/** Wraps `handler({ caller, data, services })` as a callable Function for signed-in users. */
+export function createCallable(handler, services, options = {}) {
+  return onCall(options, async ({ auth, data }) => {
+    if (!auth) throw createError('unauthenticated');
+    const caller = {
+      userId: auth.uid,
+      email: auth.token.email?.toLowerCase() ?? '',
+      agencyId: auth.token.agencyId ?? null,
+      signedInAt: auth.token.auth_time * 1000,
+    };
+    return handler({ caller, data, services });
+  });
+}
+
+/** Returns `data` parsed by `schema`. Only messages that a schema states itself reach the user. */
+export function parseInput(schema, data) {
+  const result = schema.safeParse(data ?? {}, { error: () => getErrorMessage('invalid') });
+  if (!result.success) throw createError('invalid', result.error.issues[0].message);
+  return result.data;
+}

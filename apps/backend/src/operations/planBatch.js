@@ -1,0 +1,112 @@
+import {
+  applyOperation,
+  checkOperation,
+  createRefusal,
+  getParentReference,
+  getReferencedRecords,
+  operationSchema,
+} from '@callboard/core/operations';
+import { affectsAccount, checkLinkedAccount, updateLinkedAccount } from './linkedAccount.js';
+
+// Firestore rejects a commit over 10 MiB, index entries included.
+const MAX_BATCH_BYTES = 3 * 1024 * 1024;
+
+export function getRecordKey({ collection, recordId }) {
+  return `${collection}/${recordId}`;
+}
+
+function getFieldDefs(records) {
+  return new Map(
+    [...records]
+      .filter(([key, record]) => record && key.startsWith('fieldDefs/'))
+      .map(([, fieldDef]) => [fieldDef.id, fieldDef]),
+  );
+}
+
+function checkDependencies({ refusedCreateKeys }, operation) {
+  const namesRefusedCreate = [operation, ...getReferencedRecords(operation)].some((reference) =>
+    refusedCreateKeys.has(getRecordKey(reference)),
+  );
+  return namesRefusedCreate ? createRefusal('dependency_refused') : null;
+}
+
+/**
+ * A receipt for a later operation on the same record means that this call is a replay, and that
+ * `operation` was refused the first time. Applying it now would reverse the order of the two.
+ */
+function checkOrder({ receipts }, operation, laterOperations) {
+  const isSuperseded = laterOperations.some(
+    (later) => receipts.get(later.id) && getRecordKey(later) === getRecordKey(operation),
+  );
+  return isSuperseded
+    ? createRefusal('superseded', 'A later change of yours was saved instead')
+    : null;
+}
+
+function findRefusal(state, operation, laterOperations, { userId }) {
+  const { accounts, records } = state;
+  const account = accounts.get(userId);
+  if (account?.state !== 'active') return createRefusal('account_disabled');
+  const parentReference = getParentReference(operation);
+  return (
+    checkDependencies(state, operation) ??
+    checkOperation({
+      account,
+      operation,
+      record: records.get(getRecordKey(operation)),
+      parent: parentReference && records.get(getRecordKey(parentReference)),
+      fieldDefs: getFieldDefs(records),
+    }) ??
+    (affectsAccount(operation) ? checkLinkedAccount(accounts, account, operation) : null) ??
+    checkOrder(state, operation, laterOperations)
+  );
+}
+
+function applyToState({ accounts, receipts, records }, operation, context) {
+  const { id, collection, recordId } = operation;
+  const previous = records.get(getRecordKey(operation));
+  let record = applyOperation(previous, operation, context);
+  if (affectsAccount(operation) && record !== previous) {
+    const accountState = updateLinkedAccount(accounts, accounts.get(context.userId), record);
+    record = { ...record, accountState };
+  }
+  records.set(getRecordKey(operation), record);
+  receipts.set(id, { collection, recordId });
+}
+
+/** Applies `operation` to `state` unless it has a receipt. Returns its refusal, or null. */
+function planOperation(state, operation, laterOperations, context) {
+  if (!operationSchema.safeParse(operation).success) return createRefusal('invalid');
+  if (state.receipts.get(operation.id)) return null;
+  const refusal = findRefusal(state, operation, laterOperations, context);
+  if (!refusal) applyToState(state, operation, context);
+  return refusal;
+}
+
+/**
+ * Applies `operations` in order to a copy of `storedState`, and returns `{ state, results }`.
+ * Stops early, with fewer results than operations, when one commit could hold no more.
+ */
+export function planBatch(storedState, operations, context) {
+  const state = {
+    accounts: new Map(storedState.accounts),
+    receipts: new Map(storedState.receipts),
+    records: new Map(storedState.records),
+    refusedCreateKeys: new Set(storedState.refusedCreateKeys),
+  };
+  const results = [];
+  let byteCount = 0;
+  for (const [index, operation] of operations.entries()) {
+    const refusal = planOperation(state, operation, operations.slice(index + 1), context);
+    if (refusal) {
+      if (operation.kind === 'create') state.refusedCreateKeys.add(getRecordKey(operation));
+      results.push({ operationId: operation.id, status: 'refused', ...refusal });
+      continue;
+    }
+    const record = state.records.get(getRecordKey(operation));
+    results.push({ operationId: operation.id, status: 'applied', revision: record?.revision ?? 0 });
+    byteCount += Buffer.byteLength(JSON.stringify(record ?? null));
+    if (byteCount > MAX_BATCH_BYTES) break;
+  }
+  return { state, results };
+}

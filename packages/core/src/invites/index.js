@@ -1,0 +1,2 @@
+export * from './inviteCode.js';
+export * from './inviteSchemas.js';
