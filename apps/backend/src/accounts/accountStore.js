@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { readQuery, stampChanges } from '../database/documents.js';
+import { readDocument, readQuery, runTransaction, stampChanges } from '../database/documents.js';
 import { queryAccountsOfPeople } from '../database/queries.js';
 import { getAccountRef, getInviteRef, getRecordRef } from '../database/references.js';
 
@@ -23,4 +23,14 @@ export function setPersonAccountState(transaction, { agencyId, personId }, accou
 export function deletePendingInvite(transaction, { agencyId, id, personId }) {
   transaction.delete(getAccountRef(agencyId, id));
   transaction.delete(getInviteRef(agencyId, personId));
+}
+
+/** Mirrors a person's name on their account, for staff who may view users but not people. */
+export function refreshAccountName(agencyId, personId) {
+  return runTransaction(async (transaction) => {
+    const person = await readDocument(getRecordRef(agencyId, 'people', personId), transaction);
+    const [account] = await readAccountsOfPeople(agencyId, [personId], transaction);
+    if (!person || !account || account.fullName === person.fullName) return;
+    transaction.update(getAccountRef(agencyId, account.id), { fullName: person.fullName });
+  });
 }

@@ -1,9 +1,10 @@
+import { isNull, omitBy } from 'es-toolkit';
 import { onCall } from 'firebase-functions/https';
 import { createError, getErrorMessage } from './errors.js';
 
 /** Wraps `handler({ caller, data, services })` as a callable Function for signed-in users. */
-export function createCallable(handler, services, options = {}) {
-  return onCall(options, async ({ auth, data }) => {
+export function createCallable(handler, services) {
+  return onCall(async ({ auth, data }) => {
     if (!auth) throw createError('unauthenticated');
     const caller = {
       userId: auth.uid,
@@ -17,7 +18,9 @@ export function createCallable(handler, services, options = {}) {
 
 /** Returns `data` parsed by `schema`. Only messages that a schema states itself reach the user. */
 export function parseInput(schema, data) {
-  const result = schema.safeParse(data ?? {}, { error: () => getErrorMessage('invalid') });
+  // The callable protocol encodes an `undefined` property as null.
+  const input = omitBy(data ?? {}, isNull);
+  const result = schema.safeParse(input, { error: () => getErrorMessage('invalid') });
   if (!result.success) throw createError('invalid', result.error.issues[0].message);
   return result.data;
 }

@@ -1,3 +1,4 @@
+import { getEventCopyId } from '@callboard/core/sharing';
 import { getFirestore } from 'firebase-admin/firestore';
 
 export function getAgenciesRef() {
@@ -46,4 +47,13 @@ export function getInviteRef(agencyId, personId) {
 /** `{ failureCount, expiresAt }` */
 export function getInviteAttemptsRef(userId) {
   return getFirestore().collection('inviteAttempts').doc(userId);
+}
+
+/** `{ personIds }`: the people who were removed from the event and may be notified of that. */
+export function getFormerParticipantsRef(agencyId, eventId) {
+  return getRecordRef(agencyId, 'formerParticipants', eventId);
+}
+
+export function getEventCopyRef(agencyId, eventId, personId) {
+  return getRecordRef(agencyId, 'participants', getEventCopyId(eventId, personId));
 }
