@@ -87,6 +87,15 @@ export function createRoster(getPeople) {
       return searchEntries(candidates, query).map(({ person }) => person);
     },
 
+    findPeopleByName(fullName) {
+      const name = foldText(fullName).trim();
+      const sortedEntries = getEntries();
+      // The keys of this name sort before those of any longer name that starts with it.
+      const startIndex = findSortedIndex(sortedEntries, name);
+      const endIndex = findSortedIndex(sortedEntries, `${name} `);
+      return sortedEntries.slice(startIndex, endIndex).map(({ person }) => person);
+    },
+
     /** Returns the tags in use, most frequent first. */
     getTags() {
       tags ??= collectTags(getEntries());

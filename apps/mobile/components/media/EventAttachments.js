@@ -1,0 +1,5 @@
+import { MediaSection } from './MediaSection';
+
+export function EventAttachments({ event }) {
+  return <MediaSection collection="events" record={event} />;
+}

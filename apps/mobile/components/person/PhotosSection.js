@@ -1,0 +1,5 @@
+import { MediaSection } from '../media/MediaSection';
+
+export function PhotosSection({ person }) {
+  return <MediaSection collection="people" record={person} />;
+}

@@ -1,0 +1,64 @@
+import {
+  createUploadQueue,
+  getUploadTargetError,
+  getValuesWithUpload,
+} from '@callboard/core/media';
+import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { createId } from '../lib/createId';
+import { createUploadStorage } from '../lib/media/uploadStorage';
+import { useAccount, useActions, useIsOnline, useStore, useSyncStatus } from './agency';
+import { useServices } from './services';
+
+const UploadContext = createContext(null);
+
+/** Runs the upload queue of the signed-in account. Mounted inside AgencyProvider. */
+export function UploadProvider({ userId, agencyId, children }) {
+  const { media } = useServices();
+  const store = useStore();
+  const account = useAccount();
+  const { updateRecord } = useActions();
+  const { isReady } = useSyncStatus();
+  const isOnline = useIsOnline();
+
+  const queue = useMemo(() => {
+    const storage = createUploadStorage(userId);
+    return {
+      ...createUploadQueue({ agencyId, storage, media, createId }),
+      getThumbnailUri: storage.getThumbnailUri,
+    };
+  }, [userId, agencyId, media]);
+
+  useEffect(() => {
+    if (!isReady || !media) return undefined;
+    const getTarget = ({ collection, recordId }) => store.getRecord(collection, recordId);
+    queue.start({
+      getTargetError: (upload) => getUploadTargetError(account, upload, getTarget(upload)),
+      attachUpload(upload) {
+        const record = getTarget(upload);
+        return updateRecord(
+          upload.collection,
+          record.id,
+          record,
+          getValuesWithUpload(record, upload),
+        );
+      },
+    });
+    return queue.stop;
+  }, [queue, isReady, media, store, account, updateRecord]);
+
+  useEffect(() => {
+    if (isOnline) queue.retryFailedUploads();
+  }, [queue, isOnline]);
+
+  return <UploadContext value={queue}>{children}</UploadContext>;
+}
+
+export function useUploadQueue() {
+  return useContext(UploadContext);
+}
+
+/** Returns the uploads whose keys have not reached their records yet. */
+export function useUploads() {
+  const { subscribe, getUploads } = useUploadQueue();
+  return useSyncExternalStore(subscribe, getUploads);
+}

@@ -1,0 +1,63 @@
+import { PERSON_KIND_LABELS } from '@callboard/core/records';
+import { AppText, IconAction, Panel, SectionHeading } from '@callboard/ui';
+import { CustomFieldValues } from '../../components/customFields/CustomFieldValues';
+import { ContactSection } from '../../components/person/ContactSection';
+import { PersonHeaderCard } from '../../components/person/PersonHeaderCard';
+import { PhotosSection } from '../../components/person/PhotosSection';
+import { SizesSection } from '../../components/person/SizesSection';
+import { Screen } from '../../components/Screen';
+import { useCan } from '../../context/agency';
+import { DeletedPerson } from './detail/DeletedPerson';
+import { PersonMenu } from './detail/PersonMenu';
+import { QuickActions } from './detail/QuickActions';
+import { UpcomingSection } from './detail/UpcomingSection';
+import { PersonLoader } from './PersonLoader';
+
+function PersonDetail({ person, navigation }) {
+  const canEdit = useCan()('edit', 'people', person);
+  const editPerson = () => navigation.navigate('PersonForm', { personId: person.id });
+
+  return (
+    <Screen
+      title={person.kind === 'other' ? 'Person' : PERSON_KIND_LABELS[person.kind]}
+      actions={
+        <>
+          {canEdit && <IconAction icon="pencil-outline" label="Edit" onPress={editPerson} />}
+          <PersonMenu person={person} />
+        </>
+      }
+    >
+      <PersonHeaderCard person={person}>
+        <QuickActions person={person} />
+      </PersonHeaderCard>
+      <SizesSection person={person} />
+      {person.kind === 'talent' && <PhotosSection person={person} />}
+      <UpcomingSection person={person} />
+      <ContactSection person={person} />
+      <CustomFieldValues target="person" values={person.custom} />
+      {person.notes ? (
+        <>
+          <SectionHeading title="Notes" />
+          <Panel>
+            <AppText selectable>{person.notes}</AppText>
+          </Panel>
+        </>
+      ) : null}
+      {person.kind !== 'talent' && <PhotosSection person={person} />}
+    </Screen>
+  );
+}
+
+export function PersonDetailScreen({ navigation, route }) {
+  return (
+    <PersonLoader personId={route.params.personId}>
+      {(person) =>
+        person.deleted ? (
+          <DeletedPerson person={person} />
+        ) : (
+          <PersonDetail key={person.id} person={person} navigation={navigation} />
+        )
+      }
+    </PersonLoader>
+  );
+}

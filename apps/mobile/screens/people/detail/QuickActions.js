@@ -1,0 +1,64 @@
+import { AppText, createThemedStyles, Icon, radii, spacing, Touchable } from '@callboard/ui';
+import { View } from 'react-native';
+import { useDocuments } from '../../../lib/documents';
+import { useLinks } from '../../../lib/links';
+
+function QuickAction({ icon, label, ...touchableProps }) {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.action} {...touchableProps}>
+      <Icon name={icon} size={22} color="primary" />
+      <AppText variant="smallStrong" color="primary" style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function QuickActions({ person: { id, kind, phone, email } }) {
+  const styles = useStyles();
+  const { openDialer, openMessages, openMail } = useLinks();
+  const { shareCompCards, isPreparing } = useDocuments();
+  return (
+    <View style={styles.row}>
+      <QuickAction
+        icon="phone-outline"
+        label="Call"
+        disabled={!phone}
+        onPress={() => openDialer(phone)}
+      />
+      <QuickAction
+        icon="message-outline"
+        label="Text"
+        disabled={!phone}
+        onPress={() => openMessages(phone)}
+      />
+      <QuickAction
+        icon="email-outline"
+        label="E-mail"
+        disabled={!email}
+        onPress={() => openMail(email)}
+      />
+      {kind === 'talent' && (
+        <QuickAction
+          icon="card-account-details-outline"
+          label={isPreparing ? 'Preparing…' : 'Comp card'}
+          onPress={() => shareCompCards([id])}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.primaryContainer,
+  },
+  label: { maxWidth: '100%', textAlign: 'center' },
+}));
