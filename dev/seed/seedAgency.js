@@ -63,6 +63,9 @@ export async function seedAgency({ auth, firestore }, { id = randomUUID(), name,
     };
     await auth.createUser({ uid: userId, email, password: SEED_PASSWORD });
     await auth.setCustomUserClaims(userId, { agencyId: id, role });
+    await firestore
+      .doc(`memberships/${userId}`)
+      .set({ agencyId: id, inviteCodeHash: invitedBy && 'seeded' });
     // The account precedes the person, whose trigger writes shared copies only if there is one.
     await ref.collection('accounts').doc(userId).set(account);
     if (pushTokens) {
