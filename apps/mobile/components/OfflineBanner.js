@@ -1,37 +1,86 @@
 import { formatCount } from '@callboard/core/text';
-import { AppText, createThemedStyles, Icon, spacing } from '@callboard/ui';
-import { createContext, useContext } from 'react';
-import { View } from 'react-native';
+import { AppText, Icon, spacing, TOUCH_TARGET, Touchable, useAppTheme } from '@callboard/ui';
+import { useNetInfo } from '@react-native-community/netinfo';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSyncStatus } from '../context/agency';
+import { useAuth } from '../context/auth';
 
-/** Filled from the sync engine for a member, and from the device's network state before sign-in. */
-export const ConnectionContext = createContext({ isOnline: true, pendingCount: 0 });
-
-export function OfflineBanner() {
-  const styles = useStyles();
-  const { isOnline, pendingCount } = useContext(ConnectionContext);
-  if (isOnline) return null;
-
+function Strip({ icon, message, tone, onPress }) {
+  const { colors, tones } = useAppTheme();
+  const { background, text } = tones[tone] ?? {
+    background: colors.inverseSurface,
+    text: colors.onInverseSurface,
+  };
+  const Container = onPress ? Touchable : View;
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
-      <Icon name="cloud-off-outline" size={16} color="onInverseSurface" />
-      <AppText variant="caption" color="onInverseSurface" style={styles.message}>
-        {pendingCount > 0
-          ? `Offline. ${formatCount(pendingCount, 'change')} will sync later.`
-          : 'Offline'}
+    <Container
+      role={onPress ? 'button' : 'status'}
+      aria-live="polite"
+      onPress={onPress}
+      style={[styles.strip, onPress && styles.pressable, { backgroundColor: background }]}
+    >
+      <Icon name={icon} size={16} color={text} />
+      <AppText variant="caption" color={text} style={styles.message}>
+        {message}
       </AppText>
-    </View>
+      {onPress && <Icon name="chevron-right" size={16} color={text} />}
+    </Container>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  banner: {
+function getOfflineMessage({ isOnline, pendingCount }) {
+  if (isOnline) return null;
+  return pendingCount > 0
+    ? `Offline. ${formatCount(pendingCount, 'change')} will sync later.`
+    : 'Offline';
+}
+
+function SyncStrips() {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const offlineMessage = useSyncStatus(getOfflineMessage);
+  const refusedCount = useSyncStatus((status) => status.refusedCount);
+  const isUpdateRequired = useSyncStatus((status) => status.isUpdateRequired);
+  return (
+    <>
+      {offlineMessage && <Strip icon="cloud-off-outline" message={offlineMessage} />}
+      {isUpdateRequired && (
+        <Strip icon="update" tone="warning" message="Update Callboard to keep syncing." />
+      )}
+      {refusedCount > 0 && route && route.name !== 'Sync' && (
+        <Strip
+          icon="alert"
+          tone="error"
+          message={`${formatCount(refusedCount, 'change')} not saved. Review`}
+          onPress={() => navigation.navigate('Sync')}
+        />
+      )}
+    </>
+  );
+}
+
+function NetworkStrip() {
+  // `isConnected` is null while the state is unknown.
+  const { isConnected } = useNetInfo();
+  return isConnected === false ? <Strip icon="cloud-off-outline" message="Offline" /> : null;
+}
+
+export function OfflineBanner() {
+  const { user } = useAuth();
+  return user?.agencyId ? <SyncStrips /> : <NetworkStrip />;
+}
+
+const styles = StyleSheet.create({
+  strip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: 7,
-    backgroundColor: colors.inverseSurface,
   },
+  pressable: { minHeight: TOUCH_TARGET },
   message: { flexShrink: 1 },
-}));
+});

@@ -35,3 +35,4 @@ export { TextField } from './fields/TextField';
 export * from './fields/formFields';
 export { ConfirmProvider, useConfirm } from './overlays/ConfirmProvider';
 export { SnackbarProvider, useSnackbar } from './overlays/SnackbarProvider';
+export { Overlay } from './overlays/Overlay';

@@ -1,0 +1,22 @@
+import { assertAdapters } from '@callboard/core/services';
+import { AppRoot } from './AppRoot';
+import { createAuthClient } from './firebase/createAuthClient';
+import { createFunctionCaller } from './firebase/createFunctionCaller';
+import { createFirebaseTransport } from './firebase/transport';
+import { createApi } from './lib/api/createApi';
+
+/** Returns the root component. `firebase` comes from createFirebase; adapters.js describes the rest. */
+export function createApp({ firebase, push = null, media = null }) {
+  assertAdapters('device', { push, media });
+  const services = {
+    firebase,
+    authClient: createAuthClient(firebase.auth),
+    api: createApi(createFunctionCaller(firebase.functions)),
+    createTransport: (identity) => createFirebaseTransport(firebase, identity),
+    push,
+    media,
+  };
+  return function App() {
+    return <AppRoot services={services} />;
+  };
+}

@@ -1,0 +1,33 @@
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { createSession } from '../lib/session/createSession';
+import { wipeAccountData } from '../lib/session/wipeAccountData';
+import { useServices } from './services';
+
+const AuthContext = createContext(null);
+
+/** Returns the state and actions of lib/session/createSession. Members sign out with useSignOut. */
+export function useAuth() {
+  return useContext(AuthContext);
+}
+
+export function AuthProvider({ children }) {
+  const services = useServices();
+  const [session] = useState(() => createSession(services));
+  const state = useStore(session.store);
+
+  useEffect(() => {
+    const subscription = session.start();
+    return () => {
+      subscription.then((unsubscribe) => unsubscribe());
+    };
+  }, [session]);
+
+  // An effect, so that the sync engine has unmounted and cannot write behind the wipe.
+  useEffect(() => {
+    if (state.ending) wipeAccountData(state.ending).finally(session.finishSignOut);
+  }, [session, state.ending]);
+
+  const auth = useMemo(() => ({ ...state, ...session.actions }), [session, state]);
+  return <AuthContext value={auth}>{children}</AuthContext>;
+}

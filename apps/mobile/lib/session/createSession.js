@@ -1,0 +1,98 @@
+import { createStore } from 'zustand';
+import { ServiceError } from '../api/ServiceError';
+import { readStoredUser, writeStoredUser } from './storedUser';
+
+const EXPIRED_NOTICE = 'You were signed out. Sign in again to continue. Unsent changes are kept.';
+
+/**
+ * Who is signed in. The store holds:
+ * - `user`: `{ id, email, agencyId }` or null
+ * - `ending`: `{ userId, keepQueue }` from a sign-out until `finishSignOut`, while local data is wiped
+ * - `notice`: why the last session ended, for the sign-in screen
+ */
+export function createSession({ authClient, api }) {
+  const store = createStore(() => ({
+    isLoaded: false,
+    user: null,
+    ending: null,
+    notice: null,
+    hasSignedOut: false,
+  }));
+  let isAuthenticating = false;
+
+  async function setUser(user) {
+    await writeStoredUser(user);
+    store.setState({ user, notice: null });
+  }
+
+  function signOut({ notice = null, keepQueue = false } = {}) {
+    const { user } = store.getState();
+    if (user)
+      store.setState({
+        user: null,
+        ending: { userId: user.id, keepQueue },
+        notice,
+        hasSignedOut: true,
+      });
+  }
+
+  async function finishSignOut() {
+    await Promise.allSettled([writeStoredUser(null), authClient.signOut()]);
+    store.setState({ ending: null });
+  }
+
+  function handleAuthChange(userId) {
+    const { user, ending } = store.getState();
+    if (isAuthenticating || ending) return;
+    if (user && user.id !== userId) {
+      signOut({ notice: EXPIRED_NOTICE, keepQueue: true });
+    } else if (userId && !user?.agencyId) {
+      // On failure the current screen stays, and its form reports the cause when submitted.
+      authClient.refreshUser().then(setUser, () => {});
+    }
+  }
+
+  /** Loads the stored user, then follows the SDK. Resolves with the unsubscribe function. */
+  async function start() {
+    store.setState({ isLoaded: true, user: await readStoredUser() });
+    return authClient.subscribe(handleAuthChange);
+  }
+
+  async function runAuthentication(authenticate) {
+    isAuthenticating = true;
+    try {
+      await authenticate();
+    } finally {
+      isAuthenticating = false;
+    }
+  }
+
+  /** Without `credentials`, the signed-in user enters the agency. */
+  function enterAgency(credentials, requestMembership) {
+    return runAuthentication(async () => {
+      const user = credentials ? await authClient.signUp(credentials) : store.getState().user;
+      if (user.agencyId) {
+        await authClient.signOut();
+        throw new ServiceError(
+          'email_in_use',
+          'This e-mail already belongs to an agency. Sign in instead.',
+        );
+      }
+      await setUser(user);
+      await requestMembership();
+      await setUser(await authClient.refreshUser());
+    });
+  }
+
+  const actions = {
+    signIn: (credentials) =>
+      runAuthentication(async () => setUser(await authClient.signIn(credentials))),
+    createAgency: (agency, credentials) =>
+      enterAgency(credentials, () => api.agency.createAgency(agency)),
+    joinAgency: (invite, credentials) =>
+      enterAgency(credentials, () => api.accounts.redeemInvite(invite)),
+    signOut,
+  };
+
+  return { store, actions, start, finishSignOut };
+}

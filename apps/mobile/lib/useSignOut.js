@@ -1,0 +1,28 @@
+import { formatCount } from '@callboard/core/text';
+import { useConfirm } from '@callboard/ui';
+import { useSyncStatus } from '../context/agency';
+import { useAuth } from '../context/auth';
+import { useUploads } from '../context/uploads';
+
+/** Returns a member's sign-out, which asks first if it would discard unsent edits or photos. */
+export function useSignOut() {
+  const { signOut } = useAuth();
+  const confirm = useConfirm();
+  const unsentEditCount = useSyncStatus((status) => status.pendingCount + status.refusedCount);
+  const unsentCount = unsentEditCount + useUploads().length;
+
+  return async function requestSignOut() {
+    const isConfirmed =
+      unsentCount === 0 ||
+      (await confirm({
+        title: `Discard ${formatCount(unsentCount, 'unsent change')}?`,
+        message:
+          'Signing out removes everything from this device, including what has not reached your agency yet.',
+        confirmLabel: 'Discard and sign out',
+        cancelLabel: 'Stay signed in',
+        danger: true,
+      }));
+    if (!isConfirmed) return;
+    signOut();
+  };
+}

@@ -1,0 +1,68 @@
+import { createThemedStyles, EmptyState } from '@callboard/ui';
+import {
+  createNavigatorFactory,
+  getFocusedRouteNameFromRoute,
+  useNavigationBuilder,
+} from '@react-navigation/native';
+import { NativeStackView } from '@react-navigation/native-stack';
+import { useWindowDimensions, View } from 'react-native';
+import { PaneProvider } from './paneContext';
+import { getPaneLayout } from './paneLayout';
+import { PaneRouter } from './PaneRouter';
+import { TABS } from './tabs';
+
+/**
+ * A native stack on a phone. From tablet width, its first route (the tabs) moves to a pane beside
+ * the stack. The stack itself stays mounted, so rotating a tablet keeps what was typed in a form.
+ */
+function PaneNavigator({ initialTabName, ...navigatorProps }) {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const { state, descriptors, describe, navigation, render } = useNavigationBuilder(
+    PaneRouter,
+    navigatorProps,
+  );
+
+  const [tabsRoute] = state.routes;
+  const tab = TABS[getFocusedRouteNameFromRoute(tabsRoute) ?? initialTabName];
+  const { isSplit, tabWidth, detailWidth } = getPaneLayout({
+    width,
+    fillsWidth: !tab.emptyDetail,
+    hasDetail: state.index > 0,
+  });
+
+  const tabsDescriptor = descriptors[tabsRoute.key];
+  const tabsPane = (
+    <PaneProvider isTab isSplit={isSplit} width={tabWidth}>
+      {tabsDescriptor.render()}
+    </PaneProvider>
+  );
+  const emptyDetail = tab.emptyDetail ? (
+    <EmptyState icon={tab.icon} title={tab.emptyDetail} />
+  ) : null;
+  const stackBase = { ...tabsDescriptor, render: () => (isSplit ? emptyDetail : tabsPane) };
+
+  return render(
+    <View style={styles.panes}>
+      {isSplit && <View style={[styles.fill, detailWidth > 0 && styles.divider]}>{tabsPane}</View>}
+      <View style={isSplit ? { width: detailWidth } : styles.fill}>
+        <PaneProvider isSplit={isSplit} width={detailWidth}>
+          <NativeStackView
+            state={state}
+            navigation={navigation}
+            describe={describe}
+            descriptors={{ ...descriptors, [tabsRoute.key]: stackBase }}
+          />
+        </PaneProvider>
+      </View>
+    </View>,
+  );
+}
+
+export const createPaneNavigator = createNavigatorFactory(PaneNavigator);
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  divider: { borderRightWidth: 1, borderRightColor: colors.line },
+}));

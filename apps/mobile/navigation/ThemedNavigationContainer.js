@@ -1,0 +1,33 @@
+import { useAppTheme } from '@callboard/ui';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
+import { useMemo } from 'react';
+import { Portal } from 'react-native-paper';
+
+const DOCUMENT_TITLE = {
+  formatter: (options) => (options?.title ? `${options.title} · Callboard` : 'Callboard'),
+};
+
+/** Without a `linkingConfig`, the navigator neither reads nor changes the address. */
+export function ThemedNavigationContainer({ linkingConfig, children }) {
+  const { dark, colors } = useAppTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, ...colors, card: colors.surface, border: colors.line },
+    }),
+    [dark, colors],
+  );
+  const linking = useMemo(
+    () => linkingConfig && { prefixes: [Linking.createURL('/')], config: linkingConfig },
+    [linkingConfig],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      {/* Dialogs render here, so that they can read the providers above the navigator. */}
+      <Portal.Host>{children}</Portal.Host>
+    </NavigationContainer>
+  );
+}

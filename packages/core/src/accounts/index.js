@@ -1,0 +1,3 @@
+export * from './authSchemas.js';
+export * from './grantEditing.js';
+export * from './lastAdmin.js';
