@@ -1,0 +1,3 @@
+export { ImportError } from './ImportError.js';
+export { previewImport } from './previewImport.js';
+export { readImportFile } from './readImportFile.js';

@@ -1,0 +1,65 @@
+import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.js';
+import ICAL from 'ical.js';
+import quotedPrintable from 'quoted-printable';
+import { VCARD_DESIGN } from '../../exporting/index.js';
+import { cleanText, decodeText } from '../text.js';
+
+const LINE_HEAD = /^(?:[^":]|"[^"]*")*:/;
+const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
+const PROPERTY_START = /^[\w.-]+[;:]/;
+const BINARY_PROPERTY = /^(?:[\w-]+\.)?(photo|logo|sound|key|x-ms-cardpicture)[;:]/i;
+// vCard 2.1 writes TEL;CELL;PREF, and iOS repeats TYPE. ical.js reads neither.
+const TYPE_PARAMETER = /;(?:type=("[^"]*"|[^;:]*)|([^;:="]*)(?=[;:]))|"[^"]*"/gi;
+
+/** Joins folded lines, and the soft line breaks of quoted-printable values. */
+function unfoldLines(cardText) {
+  const lines = [];
+  let hasSoftBreak = false;
+  let isQuotedPrintable = false;
+  for (const line of cardText.split('\n').slice(1, -1)) {
+    if (hasSoftBreak) lines.push(lines.pop().slice(0, -1) + line);
+    else if (/^[ \t]/.test(line) && lines.length > 0) lines.push(lines.pop() + line.slice(1));
+    else if (PROPERTY_START.test(line)) {
+      lines.push(line);
+      isQuotedPrintable = QUOTED_PRINTABLE_LINE.test(line);
+    }
+    // Some writers leave the line breaks of a note unescaped.
+    else if (line && lines.length > 0) lines.push(`${lines.pop()}\n${line}`);
+    hasSoftBreak = isQuotedPrintable && line.endsWith('=');
+  }
+  return lines;
+}
+
+function decodeQuotedPrintable(text, charset) {
+  const byteString = isomorphicDecode(new TextEncoder().encode(text));
+  return decodeText(isomorphicEncode(quotedPrintable.decode(byteString)), charset);
+}
+
+function parseProperty(line) {
+  const binaryName = BINARY_PROPERTY.exec(line)?.[1];
+  if (binaryName) return { name: binaryName.toLowerCase(), parameters: {}, types: [], parts: [] };
+
+  const [head] = LINE_HEAD.exec(line);
+  const types = [];
+  const plainHead = head.replace(TYPE_PARAMETER, (match, typeList, bareType) => {
+    if (match.startsWith('"')) return match;
+    types.push(...(typeList ?? bareType).toLowerCase().replaceAll('"', '').split(','));
+    return '';
+  });
+  const [name, parameters, , ...values] = ICAL.parse.property(
+    plainHead + line.slice(head.length),
+    VCARD_DESIGN,
+  );
+  const isQuotedPrintable = QUOTED_PRINTABLE_LINE.test(head);
+  const parts = values
+    .flat()
+    .map((part) =>
+      cleanText(isQuotedPrintable ? decodeQuotedPrintable(part, parameters.charset) : part),
+    );
+  return { name, parameters, types, parts };
+}
+
+/** Lists `{ name, parameters, types, parts }` for a card of any version. Throws if it is malformed. */
+export function parseCardProperties(cardText) {
+  return unfoldLines(cardText).map(parseProperty);
+}

@@ -1,0 +1,133 @@
+import { mapInChunks } from '../../chunking/index.js';
+import { collapseWhitespace, foldText } from '../../text/index.js';
+import { ImportError } from '../ImportError.js';
+import { checkRecordCount } from '../limits.js';
+import { createPosition, createWarning } from '../problems.js';
+import { cleanText } from '../text.js';
+import { countFilledCells, countHeadings, findHeaderIndex, isUnitRow } from './findHeader.js';
+
+const MAX_COLUMN_COUNT = 500;
+const EXCEL_PRECISION = 15;
+const TOTAL_LABEL = /^((grand |sub)?totals?|sum|totale|summe|gesamt)\b[\s:\d]*$/i;
+
+/** Returns a string, or a number for a workbook's numeric cell. */
+function normalizeCell(cell) {
+  if (typeof cell === 'string') return cleanText(cell);
+  if (typeof cell === 'number') return Number(cell.toPrecision(EXCEL_PRECISION));
+  if (typeof cell === 'boolean') return cell ? 'Yes' : 'No';
+  if (!(cell instanceof Date) || Number.isNaN(cell.getTime())) return '';
+  // A cell that holds only a time has Excel's day zero as its date.
+  return cell
+    .toISOString()
+    .slice(0, 16)
+    .replace(/^1899-12-3\dT|T00:00$/, '')
+    .replace('T', ' ');
+}
+
+async function splitSheet({ name, rows: rawRows }, hasSiblings) {
+  const noun = hasSiblings ? `${name}, row` : 'Row';
+  const allRows = await mapInChunks(rawRows, (cells, index) => ({
+    position: createPosition(noun, index + 1),
+    cells: cells.map(normalizeCell),
+  }));
+  const rows = allRows.filter(({ cells }) => cells.some((cell) => cell !== ''));
+  if (rows.length === 0) return null;
+
+  const headerIndex = findHeaderIndex(rows);
+  const headerCells = rows[headerIndex]?.cells ?? [];
+  const bodyRows = rows.slice(headerIndex + 1);
+  const units =
+    headerIndex >= 0 && bodyRows[0] && isUnitRow(bodyRows[0]) ? bodyRows.shift().cells : [];
+  const headings = headerCells.map((cell, index) =>
+    collapseWhitespace(
+      /[a-z]/i.test(units[index] ?? '') ? `${cell} ${units[index]}` : String(cell),
+    ),
+  );
+  return {
+    name,
+    headerCells,
+    headings,
+    bodyRows,
+    titleRows: rows.slice(0, Math.max(headerIndex, 0)),
+  };
+}
+
+/** Returns the rows of `sheet` that are records, and adds a problem for others that hold content. */
+function selectRecordRows({ headerCells, titleRows, bodyRows }, problems) {
+  const addWarning = ({ position, cells }, message) =>
+    problems.push(createWarning(position, String(cells.find(Boolean)), message));
+  const maxTitleCellCount = Math.max(2, countFilledCells(headerCells) / 2);
+  titleRows
+    .filter(({ cells }) => countFilledCells(cells) > maxTitleCellCount)
+    .forEach((row) => addWarning(row, 'Left out, because it is above the column headings.'));
+
+  return bodyRows.filter((row, index) => {
+    const { cells } = row;
+    if (index === bodyRows.length - 1 && TOTAL_LABEL.test(cells.find(Boolean))) {
+      addWarning(row, 'Left out, because it looks like a row of totals.');
+      return false;
+    }
+    if (headerCells.length > 0 && countFilledCells(cells.slice(headerCells.length)) > 0) {
+      addWarning(row, 'Has more cells than there are headings. Check that its values line up.');
+    }
+    const isRepeatedHeader = cells.every((cell, cellIndex) => cell === headerCells[cellIndex]);
+    return !isRepeatedHeader;
+  });
+}
+
+/** Returns the table's column index for each of a sheet's, adding new headings to `columnIndexes`. */
+function assignColumns(sheetHeadings, rows, { headings, columnIndexes }) {
+  const width = rows.reduce(
+    (maxWidth, { cells }) => Math.max(maxWidth, cells.findLastIndex((cell) => cell !== '') + 1),
+    0,
+  );
+  if (width > MAX_COLUMN_COUNT) {
+    throw new ImportError(`This file is over the limit of ${MAX_COLUMN_COUNT} columns.`);
+  }
+  const usedKeys = new Set();
+  return Array.from({ length: width }, (_, index) => {
+    const heading = sheetHeadings[index] || `Column ${index + 1}`;
+    const key = usedKeys.has(foldText(heading)) ? `${heading}\n${index}` : foldText(heading);
+    usedKeys.add(key);
+    if (!columnIndexes.has(key)) columnIndexes.set(key, headings.push(heading) - 1);
+    return columnIndexes.get(key);
+  });
+}
+
+/**
+ * Joins `{ name, rows }` sheets into one table source. Columns with the same heading become one, so
+ * that a workbook with a sheet per board is corrected once.
+ */
+export async function buildTable(rawSheets) {
+  const sheets = [];
+  for (const rawSheet of rawSheets) sheets.push(await splitSheet(rawSheet, rawSheets.length > 1));
+  const filledSheets = sheets.filter(Boolean);
+  if (filledSheets.length === 0) throw new ImportError('This file is empty.');
+  const knownSheets = filledSheets.filter(({ headings }) => countHeadings(headings) > 0);
+  const includedSheets = knownSheets.length > 0 ? knownSheets : filledSheets;
+
+  const problems = filledSheets
+    .filter((sheet) => !includedSheets.includes(sheet))
+    .map(({ name }) =>
+      createWarning(
+        { row: null, label: 'Sheet' },
+        name,
+        'Left out, because it has no column for people.',
+      ),
+    );
+  const columns = { headings: [], columnIndexes: new Map() };
+  const rows = [];
+  for (const sheet of includedSheets) {
+    const recordRows = selectRecordRows(sheet, problems);
+    checkRecordCount(rows.length + recordRows.length);
+    const indexes = assignColumns(sheet.headings, recordRows, columns);
+    const sheetName = includedSheets.length > 1 ? sheet.name : '';
+    await mapInChunks(recordRows, ({ position, cells: sheetCells }) => {
+      const cells = [];
+      indexes.forEach((columnIndex, index) => (cells[columnIndex] = sheetCells[index] ?? ''));
+      rows.push({ position, sheetName, cells });
+    });
+  }
+  if (rows.length === 0) throw new ImportError('This file has column headings but no rows.');
+  return { type: 'table', headings: columns.headings, rows, problems };
+}

@@ -1,0 +1,34 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import isUtf8 from 'isutf8';
+
+// Control characters, zero-width spaces, and the direction marks that iOS puts around phone numbers.
+// eslint-disable-next-line no-control-regex
+const INVISIBLE_CHARACTERS =
+  /[\0-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const PRINTABLE_ASCII = /^[ -~]*$/;
+const MAX_QUOTED_LENGTH = 40;
+
+/** A byte-order mark decides the encoding; otherwise it is UTF-8 if valid, else `legacyEncoding`. */
+export function decodeText(bytes, legacyEncoding = 'windows-1252') {
+  return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : legacyEncoding);
+}
+
+export function cleanText(text) {
+  if (PRINTABLE_ASCII.test(text)) return text.trim();
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\r\n?|[\v\f]/g, '\n')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .normalize('NFC')
+    .trim();
+}
+
+/** Shortens `text` to `maxLength` UTF-16 units without splitting a surrogate pair. */
+export function truncateText(text, maxLength) {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+export function quoteText(text) {
+  return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
+}
