@@ -1,1 +1,22 @@
-export const fieldRoutes = [];
+import { CustomFieldsScreen } from './CustomFieldsScreen';
+import { EventTypesScreen } from './EventTypesScreen';
+import { FieldFormScreen } from './FieldFormScreen';
+
+const parseTarget = (text) => (text === 'person' ? 'person' : 'event');
+
+export const fieldRoutes = [
+  {
+    name: 'CustomFields',
+    component: CustomFieldsScreen,
+    path: 'custom-fields',
+    title: 'Custom fields',
+  },
+  {
+    name: 'FieldForm',
+    component: FieldFormScreen,
+    path: 'field-form',
+    title: 'Custom field',
+    parse: { target: parseTarget },
+  },
+  { name: 'EventTypes', component: EventTypesScreen, path: 'event-types', title: 'Event types' },
+];

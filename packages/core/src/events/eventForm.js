@@ -66,6 +66,10 @@ function clearNegativeSlots(event) {
 
 const timesSchema = z.object({ start: eventSchema.shape.start, end: eventSchema.shape.end });
 
+export function hasValidTimes(times) {
+  return timesSchema.safeParse(times).success && getIntervalError(times, LIMITS.eventDays) === null;
+}
+
 export function createEventFormSchema({ initialValues, fieldDefs, isPersonDeleted }) {
   const { attachments, importUid, ...shape } = eventSchema.shape;
 

@@ -17,21 +17,24 @@ export function removeParticipants(participants, personIds) {
   return Object.fromEntries(Object.entries(participants).filter(([id]) => !removedIds.has(id)));
 }
 
-/** Adds person records in the role of their kind. `talentBooking` applies to talents only. */
+/** Adds person records, or books released ones again. `talentBooking` applies to talents only. */
 export function addParticipants(participants, people, talentBooking = 'confirmed') {
   const addedEntries = people
-    .filter(({ id }) => !Object.hasOwn(participants, id))
-    .map(({ id, kind }) => [
-      id,
-      createParticipant(kind, { booking: kind === 'talent' ? talentBooking : 'confirmed' }),
-    ]);
+    .filter(({ id }) => !isOnEvent({ participants }, id))
+    .map(({ id, kind }) => {
+      const booking = kind === 'talent' ? talentBooking : 'confirmed';
+      return [id, createParticipant(kind, { booking, label: participants[id]?.label ?? '' })];
+    });
   return { ...participants, ...Object.fromEntries(addedEntries) };
 }
 
 /** An option that is taken again has no `optionOrder` yet, so it ranks last. */
-export function setBooking(participants, personId, booking) {
-  if (participants[personId].booking === booking) return participants;
-  return updateParticipants(participants, [personId], () => ({ booking, optionOrder: null }));
+export function withBooking(entry, booking) {
+  return entry.booking === booking ? entry : { ...entry, booking, optionOrder: null };
+}
+
+export function setBooking(participants, personIds, booking) {
+  return updateParticipants(participants, personIds, (entry) => withBooking(entry, booking));
 }
 
 /** Gives each option that `previousParticipants` lacks the order `getNextOrder(personId)`. */

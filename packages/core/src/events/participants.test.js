@@ -33,8 +33,13 @@ test('adding a participant again keeps their entry', () => {
   assert.deepEqual(addParticipants(participants, [{ id: 'amara', kind: 'talent' }]), participants);
 });
 
+test('adding a released talent books them again', () => {
+  const { noor } = addParticipants(participants, [{ id: 'noor', kind: 'talent' }]);
+  assert.equal(noor.booking, 'confirmed');
+});
+
 test('only new options get an order', () => {
-  const edited = setBooking(participants, 'noor', 'option');
+  const edited = setBooking(participants, ['noor'], 'option');
   const { amara, mei, noor } = assignOptionOrders(participants, edited, () => 7);
   assert.deepEqual([amara.optionOrder, mei.optionOrder, noor.optionOrder], [null, 1, 7]);
 });
@@ -50,17 +55,20 @@ test('participants sort by role and order of addition, with released people last
 });
 
 test('removed and newly released people are reported, but not those released earlier', () => {
-  const edited = removeParticipants(setBooking(participants, 'mei', 'released'), ['amara', 'noor']);
+  const edited = removeParticipants(setBooking(participants, ['mei'], 'released'), [
+    'amara',
+    'noor',
+  ]);
   assert.deepEqual(getRemovedPersonIds(event, { participants: edited }), ['amara', 'mei']);
 });
 
 test('only a confirmed option is reported as confirmed', () => {
-  const edited = setBooking(participants, 'mei', 'confirmed');
+  const edited = setBooking(participants, ['mei'], 'confirmed');
   assert.deepEqual(getConfirmedPersonIds(event, { participants: edited }), ['mei']);
 });
 
 test('an edited entry is stale once a concurrent write removes it', () => {
-  const after = { participants: setBooking(participants, 'mei', 'confirmed') };
+  const after = { participants: setBooking(participants, ['mei'], 'confirmed') };
   const current = { participants: removeParticipants(participants, ['mei', 'amara']) };
   assert.deepEqual(getStalePersonIds(event, after, current), ['mei']);
 });

@@ -1,7 +1,15 @@
+import isEqual from 'fast-deep-equal';
 import moment from 'moment';
 import { pickValidCustomValues } from '../customFields/index.js';
 import { setAllDay } from '../events/index.js';
 import { createParticipant, DAY_MS, MINUTE_MS } from '../records/index.js';
+
+const CONTENT_FIELDS = ['title', 'location', 'notes', 'agencyNotes', 'custom', 'participants'];
+
+/** Whether the form has changed in a field that a template replaces. */
+export function hasEditedContent(values, initialValues) {
+  return CONTENT_FIELDS.some((field) => !isEqual(values[field], initialValues[field]));
+}
 
 function getTemplateTimes(values, durationMin) {
   const isWholeDays = (durationMin * MINUTE_MS) % DAY_MS === 0;

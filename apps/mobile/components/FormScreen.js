@@ -1,0 +1,52 @@
+import { AppButton, EmptyState, useSnackbar } from '@callboard/ui';
+import { useFormState } from 'react-hook-form';
+import { useTask } from '../lib/useTask';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { Screen } from './Screen';
+
+/**
+ * A screen with a Save button and a leave guard for a react-hook-form `form`. `onSaved` receives
+ * the result of `onSave(values)` and may navigate away; a failed save keeps the form.
+ */
+export function FormScreen({ form, isAllowed, renderActions, onSave, onSaved, ...screenProps }) {
+  const showSnackbar = useSnackbar();
+  const { isDirty } = useFormState({ control: form.control });
+  const allowLeave = useLeaveGuard(isDirty);
+
+  const saveTask = useTask(async (values) => {
+    try {
+      const result = await onSave(values);
+      allowLeave();
+      onSaved(result);
+    } catch (error) {
+      showSnackbar(error.message);
+    }
+  });
+
+  // Typed text stays on screen if the permission is withdrawn while the form is open.
+  if (!isAllowed && !isDirty) {
+    return (
+      <Screen title={screenProps.title}>
+        <EmptyState
+          icon="lock-outline"
+          title="You do not have access"
+          message="Ask your agency's admin for permission."
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      actions={renderActions?.(allowLeave)}
+      footer={
+        <AppButton
+          label="Save"
+          loading={saveTask.isRunning}
+          onPress={form.handleSubmit(saveTask.run)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { formatDuration } from '@callboard/core/events';
+import { Icon, ItemRow, radii, spacing, Tag } from '@callboard/ui';
+import { StyleSheet, View } from 'react-native';
+import { useIsPending } from '../../context/agency';
+import { useEventType } from '../../lib/useEventType';
+
+/** `rowProps` are passed to ItemRow. */
+export function TemplateRow({ template, ...rowProps }) {
+  const { name: typeName, tint } = useEventType(template.typeId);
+  const isPending = useIsPending('templates', template.id);
+  const details = [typeName, formatDuration(template.defaultDurationMin), template.location];
+  return (
+    <ItemRow
+      title={template.name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      numberOfLines={2}
+      left={
+        <View style={[styles.badge, { backgroundColor: tint.background }]}>
+          <Icon name="calendar-plus" size={22} color={tint.text} />
+        </View>
+      }
+      right={isPending && <Tag label="Waiting to sync" icon="cloud-upload-outline" />}
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ badge: { padding: spacing.md, borderRadius: radii.md } });

@@ -1,0 +1,39 @@
+import { getParticipantInterval } from '@callboard/core/schedule';
+import { getDayRange } from '@callboard/core/time';
+import { Callout, fonts, Touchable } from '@callboard/ui';
+import { StyleSheet, Text } from 'react-native';
+import { useAccount } from '../../context/agency';
+import { usePersonName } from '../../lib/usePersonName';
+import { useTimeFormat } from '../../lib/useTimeFormat';
+
+/** Names the other booking. Its date is left out when both are on the same single day. */
+export function ConflictCallout({ event, conflict: { personId, severity, other }, onOpenEvent }) {
+  const name = usePersonName(personId, event.participants[personId]);
+  const subject = useAccount().personId === personId ? 'You are' : `${name} is`;
+  const { formatInterval, formatTimeRange } = useTimeFormat();
+
+  const interval = other.bookOut ?? getParticipantInterval(other.event, personId);
+  const dayKeys = [event, interval].flatMap((times) => Object.values(getDayRange(times)));
+  const timeText =
+    new Set(dayKeys).size === 1 && !interval.allDay
+      ? formatTimeRange(interval)
+      : formatInterval(interval);
+
+  if (other.bookOut)
+    return <Callout tone={severity}>{`${subject} unavailable, ${timeText}`}</Callout>;
+
+  const callout = (
+    <Callout tone={severity}>
+      {`${subject} also ${other.state === 'option' ? 'on option for' : 'on'} `}
+      <Text style={[styles.title, onOpenEvent && styles.link]}>{other.event.title}</Text>
+      {`, ${timeText}`}
+    </Callout>
+  );
+  if (!onOpenEvent) return callout;
+  return <Touchable onPress={() => onOpenEvent(other.id)}>{callout}</Touchable>;
+}
+
+const styles = StyleSheet.create({
+  title: { fontFamily: fonts.semibold },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,81 @@
+import { getZoneCity, isAbroad } from '@callboard/core/zones';
+import { AppText, Icon, Panel, spacing, Tag, TOUCH_TARGET, Touchable } from '@callboard/ui';
+import { StyleSheet, View } from 'react-native';
+import { EventStatusTag } from '../../../components/EventStatusTag';
+import { useCallTimeText } from '../../../components/participants/useCallTimeText';
+import { useAccount, useIsPending, useRecord } from '../../../context/agency';
+import { useLinks } from '../../../lib/links';
+import { useTimeFormat } from '../../../lib/useTimeFormat';
+
+function SummaryLine({ icon, ...textProps }) {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={18} color="textSecondary" />
+      <AppText style={styles.lineText} {...textProps} />
+    </View>
+  );
+}
+
+export function EventSummary({ event }) {
+  const { formatInterval } = useTimeFormat();
+  const { openMaps } = useLinks();
+  const eventType = useRecord('eventTypes', event.typeId);
+  const isPending = useIsPending('events', event.id);
+  const ownCallTimeText = useCallTimeText(event, useAccount().personId);
+  const { title, status, location, timeZone } = event;
+
+  return (
+    <Panel style={styles.card}>
+      <View style={styles.tags}>
+        {eventType && <Tag label={eventType.name} color={eventType.color} />}
+        <EventStatusTag status={status} />
+        {isPending && <Tag label="Waiting to sync" icon="cloud-upload-outline" />}
+      </View>
+      <AppText
+        selectable
+        role="heading"
+        aria-level={2}
+        variant="title"
+        style={status === 'cancelled' && styles.cancelledTitle}
+      >
+        {title}
+      </AppText>
+      <SummaryLine icon="clock-outline">{formatInterval(event)}</SummaryLine>
+      {isAbroad(event) && (
+        <SummaryLine icon="earth">{`${formatInterval(event, timeZone)} in ${getZoneCity(timeZone)}`}</SummaryLine>
+      )}
+      {ownCallTimeText && (
+        <SummaryLine icon="account-clock-outline" variant="bodyStrong">
+          {ownCallTimeText}
+        </SummaryLine>
+      )}
+      {location !== '' && (
+        <Touchable
+          role="link"
+          aria-label={`${location}, open in maps`}
+          onPress={() => openMaps(location)}
+          style={styles.location}
+        >
+          <SummaryLine icon="map-marker-outline" color="primary">
+            {location}
+          </SummaryLine>
+        </Touchable>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cancelledTitle: { textDecorationLine: 'line-through' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  lineText: { flex: 1 },
+  // The touch target extends beyond the line without adding to the card's height.
+  location: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,59 @@
+import { groupRivalOptions } from '@callboard/core/events';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useCan } from '../../../context/agency';
+import { useScheduleQuery } from '../../../context/schedule';
+import { NoticePrompt } from './NoticePrompt';
+import { ReleaseRivalsDialog } from './ReleaseRivalsDialog';
+
+/**
+ * Shows the prompts that the route's `params` request, one at a time: release the rival options,
+ * notify this event's participants, then notify those of each event that released someone.
+ */
+export function SavePrompts({ event, hasParticipants, params }) {
+  const navigation = useNavigation();
+  const can = useCan();
+  const [rivalNotices, setRivalNotices] = useState([]);
+  const { notify, removedPersonIds, confirmedPersonIds } = params;
+  const rivals = useScheduleQuery(
+    (index) => groupRivalOptions(index, event, confirmedPersonIds ?? []),
+    [event, confirmedPersonIds],
+  ).filter((rival) => can('edit', 'events', rival.event));
+
+  const closeRivalPrompt = () => navigation.setParams({ confirmedPersonIds: undefined });
+
+  function queueRivalNotices(notices) {
+    setRivalNotices(notices);
+    closeRivalPrompt();
+  }
+
+  if (rivals.length > 0) {
+    return (
+      <ReleaseRivalsDialog
+        rivals={rivals}
+        onRelease={queueRivalNotices}
+        onDismiss={closeRivalPrompt}
+      />
+    );
+  }
+  if (notify && (hasParticipants || removedPersonIds)) {
+    return (
+      <NoticePrompt
+        key={event.id}
+        eventId={event.id}
+        removedPersonIds={removedPersonIds}
+        onDismiss={() => navigation.replaceParams({ eventId: event.id })}
+      />
+    );
+  }
+  const [nextNotice, ...laterNotices] = rivalNotices;
+  if (!nextNotice) return null;
+  return (
+    <NoticePrompt
+      key={nextNotice.eventId}
+      eventId={nextNotice.eventId}
+      removedPersonIds={nextNotice.removedPersonIds}
+      onDismiss={() => setRivalNotices(laterNotices)}
+    />
+  );
+}

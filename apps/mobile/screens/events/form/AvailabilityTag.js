@@ -1,0 +1,20 @@
+import { getAvailability } from '@callboard/core/schedule';
+import { Tag } from '@callboard/ui';
+import { useScheduleQuery } from '../../../context/schedule';
+
+const TAG_PROPS = {
+  free: { label: 'Free', tone: 'success' },
+  option: { label: 'On option', tone: 'warning' },
+  booked: { label: 'Booked', tone: 'error' },
+  unavailable: { label: 'Unavailable', tone: 'neutral' },
+};
+
+/** "Free" is shown only if `isScheduleComplete`, since a booking could be missing from the device. */
+export function AvailabilityTag({ personId, event, isScheduleComplete }) {
+  const availability = useScheduleQuery(
+    (index) => getAvailability(index, personId, event, event.id),
+    [personId, event],
+  );
+  if (availability === 'free' && !isScheduleComplete) return null;
+  return <Tag {...TAG_PROPS[availability]} />;
+}
