@@ -38,7 +38,7 @@ export function useScheduleQuery(selector, dependencies) {
   const index = useScheduleIndex();
   const getSnapshot = useMemo(
     () => createSnapshotGetter(index, selector),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- The caller lists what `selector` reads.
+    // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- Listed by the caller.
     [index, ...dependencies],
   );
   return useSyncExternalStore(index.subscribe, getSnapshot);

@@ -1,4 +1,5 @@
-import { compareEntries, createEventBooking, isCancelled } from './entries.js';
+import { hasOverlap } from '../time/index.js';
+import { createEventBooking, isCancelled } from './entries.js';
 
 /** A conflict is a 'warning' (amber) if either side is only an option, and else an 'error' (red). */
 function createConflict(booking, other) {
@@ -6,13 +7,17 @@ function createConflict(booking, other) {
   return { personId: booking.personId, severity: isOption ? 'warning' : 'error', other };
 }
 
-/** Returns the conflicts of one person's booking. Two book-outs do not conflict with each other. */
-export function getBookingConflicts(index, booking) {
-  if (isCancelled(booking)) return [];
-  return index
-    .getActiveBookings(booking, booking.personId)
+/** An event does not conflict with its own saved version, nor a book-out with another book-out. */
+function findConflicts(booking, candidates) {
+  return candidates
+    .filter((other) => hasOverlap(booking, other))
     .filter((other) => (other.event ? other.id !== booking.event?.id : Boolean(booking.event)))
     .map((other) => createConflict(booking, other));
+}
+
+export function getBookingConflicts(index, booking) {
+  if (isCancelled(booking)) return [];
+  return findConflicts(booking, index.getActiveBookings(booking, booking.personId));
 }
 
 /**
@@ -33,21 +38,12 @@ export function getWorstSeverity(conflicts) {
   return conflicts.some(({ severity }) => severity === 'error') ? 'error' : 'warning';
 }
 
-/**
- * Returns `{severity, bookings}` for one person: the bookings in `interval` that have a conflict,
- * and those they conflict with.
- */
+/** Returns `{severity, bookings}` for one person's bookings that conflict within `interval`. */
 export function getPersonConflicts(index, personId, interval) {
-  const conflicts = [];
-  const bookingsByRecord = new Map();
-  for (const booking of index.getActiveBookings(interval, personId)) {
-    for (const conflict of getBookingConflicts(index, booking)) {
-      conflicts.push(conflict);
-      for (const side of [booking, conflict.other]) {
-        bookingsByRecord.set(side.event ?? side.bookOut, side);
-      }
-    }
-  }
-  const bookings = [...bookingsByRecord.values()].sort(compareEntries);
-  return { severity: getWorstSeverity(conflicts), bookings };
+  const bookings = index.getActiveBookings(interval, personId);
+  const conflictLists = bookings.map((booking) => findConflicts(booking, bookings));
+  return {
+    severity: getWorstSeverity(conflictLists.flat()),
+    bookings: bookings.filter((_, position) => conflictLists[position].length > 0),
+  };
 }

@@ -50,3 +50,16 @@ export function getSchedulerBlocks(index, span) {
     [...itemsByPerson].map(([personId, items]) => [personId, packLanes(items, options)]),
   );
 }
+
+/** Returns the top of each row, followed by the total height. */
+export function getRowOffsets(personIds, blocksByPerson, { laneHeight, rowPadding }) {
+  const offsets = [0];
+  let offset = 0;
+  for (const personId of personIds) {
+    const blocks = blocksByPerson.get(personId);
+    const laneCount = blocks ? Math.max(...blocks.map((block) => block.laneCount)) : 1;
+    offset += laneCount * laneHeight + 2 * rowPadding;
+    offsets.push(offset);
+  }
+  return offsets;
+}

@@ -1,3 +1,4 @@
+import { formatCount } from '../text/index.js';
 import { getDaysInterval } from '../time/index.js';
 
 /** Maps each type id to the ids of its events in `interval`, in order of start. */
@@ -27,4 +28,13 @@ export function getDaySummary(index, dayKey, personId) {
     }
   }
   return { eventCount: entries.length, countsByStatus, marks: [...marksByType.values()] };
+}
+
+/** "3 events, 1 cancelled" */
+export function formatDaySummary({ eventCount, countsByStatus }) {
+  if (eventCount === 0) return 'no events';
+  const statusCounts = Object.entries(countsByStatus)
+    .filter(([status]) => status !== 'confirmed')
+    .map(([status, count]) => `${count} ${status}`);
+  return [formatCount(eventCount, 'event'), ...statusCounts].join(', ');
 }

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { countDaysBetween, getWeekStart, listDays } from './dayKeys.js';
+import { countDaysBetween, getWeekStart } from './dayKeys.js';
 
 export function getMonthStart(dayKey) {
   return `${dayKey.slice(0, 8)}01`;
@@ -10,10 +10,10 @@ export function addMonths(dayKey, monthCount) {
   return moment.utc(dayKey).add(monthCount, 'months').format('YYYY-MM-DD');
 }
 
-/** Lists the days of the whole weeks that cover the month of `dayKey`. */
-export function listMonthGridDays(dayKey, firstWeekday) {
+/** Returns `{firstDay, dayCount}` for the whole weeks that cover the month of `dayKey`. */
+export function getMonthGridRange(dayKey, firstWeekday) {
   const monthStart = getMonthStart(dayKey);
   const firstDay = getWeekStart(monthStart, firstWeekday);
   const weekCount = Math.ceil(countDaysBetween(firstDay, addMonths(monthStart, 1)) / 7);
-  return listDays(firstDay, weekCount * 7);
+  return { firstDay, dayCount: weekCount * 7 };
 }

@@ -1,0 +1,65 @@
+import { formatDay, formatRelativeDay } from '@callboard/core/time';
+import { SectionHeading } from '@callboard/ui';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { EventCard } from '../../../components/EventCard';
+import { useToday } from '../../../lib/useNow';
+import { listStyles, NO_SCROLL_ANCHOR } from './listStyles';
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => (row.eventId ? 'event' : 'heading');
+
+function createRows({ dayKey, eventIds, isPast = false }) {
+  const sectionKey = `${dayKey} ${isPast}`;
+  const eventRows = eventIds.map((eventId) => ({
+    key: `${sectionKey} ${eventId}`,
+    dayKey,
+    eventId,
+  }));
+  return [{ key: sectionKey, dayKey, isPast }, ...eventRows];
+}
+
+const DayHeading = memo(function DayHeading({ dayKey, isPast }) {
+  const today = useToday();
+  const detail = isPast ? `Past · ${formatDay(dayKey)}` : formatDay(dayKey);
+  return <SectionHeading title={formatRelativeDay(dayKey, today)} detail={detail} />;
+});
+
+/** `days` is `[{dayKey, eventIds, isPast?}]`. A new `resetKey` scrolls back to the top. */
+export function AgendaList({ days, personId, resetKey, emptyState, footer, onEndReached }) {
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+
+  const rows = useMemo(() => days.flatMap(createRows), [days]);
+  const renderRow = useCallback(
+    ({ item: { dayKey, eventId, isPast } }) => (
+      <View style={listStyles.row}>
+        {eventId ? (
+          <EventCard eventId={eventId} dayKey={dayKey} personId={personId} />
+        ) : (
+          <DayHeading dayKey={dayKey} isPast={isPast} />
+        )}
+      </View>
+    ),
+    [personId],
+  );
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={footer}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={listStyles.content}
+    />
+  );
+}

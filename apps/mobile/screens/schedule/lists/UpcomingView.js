@@ -1,0 +1,24 @@
+import { getAgenda } from '@callboard/core/schedule';
+import { useScheduleQuery } from '../../../context/schedule';
+import { useNow } from '../../../lib/useNow';
+import { AgendaList } from './AgendaList';
+import { NoEvents } from './NoEvents';
+import { usePageLimit } from './usePageLimit';
+
+export function UpcomingView({ personId }) {
+  const now = useNow();
+  const [limit, extendLimit] = usePageLimit(personId);
+  const { days, hasMore } = useScheduleQuery(
+    (index) => getAgenda(index, { now, personId, limit }),
+    [now, personId, limit],
+  );
+  if (days.length === 0) return <NoEvents title="Nothing coming up" personId={personId} />;
+  return (
+    <AgendaList
+      resetKey={personId}
+      days={days}
+      personId={personId}
+      onEndReached={hasMore ? extendLimit : undefined}
+    />
+  );
+}

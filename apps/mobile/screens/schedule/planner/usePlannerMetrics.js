@@ -1,0 +1,29 @@
+import { spacing } from '@callboard/ui';
+import { useMemo } from 'react';
+import { usePaneWidth } from '../../../navigation/usePaneWidth';
+import { useFontScale } from '../dated/gridFontScale';
+
+const HOUR_HEIGHT = 60;
+// At HOUR_HEIGHT, this is the height of a touch target.
+const MIN_BLOCK_MINUTES = 45;
+const GUTTER_WIDTH = 56;
+const MIN_LANE_WIDTH = 100;
+
+/** Returns the Planner's dimensions for the pane's width and the text size. */
+export function usePlannerMetrics() {
+  const paneWidth = usePaneWidth();
+  const fontScale = useFontScale();
+  return useMemo(() => {
+    const gutterWidth = Math.round(GUTTER_WIDTH * fontScale);
+    const dayWidth = paneWidth - gutterWidth - spacing.sm;
+    return {
+      fontScale,
+      gutterWidth,
+      dayWidth,
+      hourHeight: HOUR_HEIGHT * fontScale,
+      minuteHeight: (HOUR_HEIGHT * fontScale) / 60,
+      minMinutes: MIN_BLOCK_MINUTES,
+      maxLaneCount: Math.max(2, Math.floor(dayWidth / (MIN_LANE_WIDTH * fontScale))),
+    };
+  }, [paneWidth, fontScale]);
+}

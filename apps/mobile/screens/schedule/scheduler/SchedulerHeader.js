@@ -1,0 +1,102 @@
+import { formatDayKey, listDays } from '@callboard/core/time';
+import { AppText, createThemedStyles, Icon, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useToday } from '../../../lib/useNow';
+import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { MAX_GRID_FONT_SCALE } from '../dated/gridFontScale';
+import { getHourTicks } from './hourTicks';
+
+const HOUR_LABEL_WIDTH = 40;
+const MIN_ONE_LINE_WIDTH = 64;
+
+const BookedOnlyToggle = memo(function BookedOnlyToggle({ isChecked, width, onChange }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label="Booked people only"
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={[styles.toggle, { width }]}
+    >
+      <Icon
+        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={18}
+        color={isChecked ? 'primary' : 'outline'}
+      />
+      <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.2}>
+        Booked
+      </AppText>
+    </Touchable>
+  );
+});
+
+export const SchedulerHeader = memo(function SchedulerHeader({
+  firstDay,
+  metrics,
+  isBookedOnly,
+  onBookedOnlyChange,
+}) {
+  const styles = useStyles();
+  const today = useToday();
+  const { formatHour } = useTimeFormat();
+  const { nameWidth, dayWidth, dayCount } = metrics;
+  const ticks = getHourTicks(dayWidth);
+  const dayStyle = [styles.day, ticks.length > 0 && styles.dayWithTicks, { width: dayWidth }];
+
+  return (
+    <View style={styles.header}>
+      <BookedOnlyToggle isChecked={isBookedOnly} width={nameWidth} onChange={onBookedOnlyChange} />
+      {listDays(firstDay, dayCount).map((dayKey, column) => (
+        <View key={column} style={dayStyle}>
+          <AppText
+            variant="captionStrong"
+            color={dayKey === today ? 'primary' : 'text'}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.dayLabel}
+          >
+            {formatDayKey(dayKey, dayWidth < MIN_ONE_LINE_WIDTH ? 'ddd[\n]D' : 'ddd D')}
+          </AppText>
+          {ticks.map(({ hour, left }) => (
+            <AppText
+              key={hour}
+              aria-hidden
+              variant="small"
+              color="textSecondary"
+              allowFontScaling={false}
+              style={[styles.hourLabel, { left: left - HOUR_LABEL_WIDTH / 2 }]}
+            >
+              {formatHour(hour).replace(':00', '')}
+            </AppText>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: spacing.sm,
+  },
+  day: { justifyContent: 'center', borderLeftWidth: 1, borderLeftColor: colors.line },
+  dayWithTicks: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  dayLabel: { textAlign: 'center' },
+  hourLabel: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    width: HOUR_LABEL_WIDTH,
+    textAlign: 'center',
+  },
+}));

@@ -1,0 +1,34 @@
+import { createThemedStyles } from '@callboard/ui';
+import isEqual from 'fast-deep-equal/es6';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { usePersonName } from '../../../lib/usePersonName';
+import { ConflictBadge } from './ConflictBadge';
+import { FreeCells } from './FreeCells';
+import { PersonCell } from './PersonCell';
+import { SchedulerBlock } from './SchedulerBlock';
+
+/** Compares props by value, because every layout of a page creates new `blocks`. */
+export const SchedulerRow = memo(function SchedulerRow(props) {
+  const { personId, blocks, height, span, metrics, actions } = props;
+  const styles = useStyles();
+  const personName = usePersonName(personId);
+  const cellProps = { personId, personName, metrics, actions };
+  return (
+    <View role="listitem" style={[styles.row, { height }]}>
+      <View style={{ width: metrics.nameWidth }}>
+        <PersonCell {...cellProps} />
+        {blocks.length > 1 && <ConflictBadge span={span} {...cellProps} />}
+      </View>
+      {actions.createEvent && <FreeCells firstDay={span.firstDay} {...cellProps} />}
+      {blocks.map((block, position) => (
+        // Positional keys let a recycled page reuse its views.
+        <SchedulerBlock key={position} block={block} {...cellProps} />
+      ))}
+    </View>
+  );
+}, isEqual);
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.line },
+}));
