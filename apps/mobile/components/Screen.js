@@ -1,4 +1,4 @@
-import { ButtonRow, createThemedStyles, FAB_CLEARANCE, spacing } from '@callboard/ui';
+import { ButtonRow, Callout, createThemedStyles, FAB_CLEARANCE, spacing } from '@callboard/ui';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePane } from '../navigation/paneContext';
@@ -10,9 +10,9 @@ const MAX_CONTENT_WIDTH = 720;
 /**
  * The frame of every screen: header, offline banner, safe areas, keyboard avoidance and footer.
  * With `scroll={false}`, `children` fill the body and scroll by themselves. Without a `title`
- * there is no header.
+ * there is no header. `error` says why the footer's action failed.
  */
-export function Screen({ title, actions, subheader, scroll = true, footer, fab, children }) {
+export function Screen({ title, actions, subheader, scroll = true, footer, error, fab, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isTab, isSplit } = usePane();
@@ -47,6 +47,11 @@ export function Screen({ title, actions, subheader, scroll = true, footer, fab, 
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+          {error ? (
+            <View style={styles.column}>
+              <Callout tone="error">{error}</Callout>
+            </View>
+          ) : null}
           <ButtonRow style={styles.column}>{footer}</ButtonRow>
         </View>
       ) : null}
@@ -67,6 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xl },
   contentAboveFab: { paddingBottom: FAB_CLEARANCE },
   footer: {
+    gap: spacing.md,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.line,

@@ -1,15 +1,13 @@
 import { formatCount } from '@callboard/core/text';
 import { useConfirm } from '@callboard/ui';
-import { useSyncStatus } from '../context/agency';
 import { useAuth } from '../context/auth';
-import { useUploads } from '../context/uploads';
+import { useUnsentCount } from './useUnsentCount';
 
 /** Returns a member's sign-out, which asks first if it would discard unsent edits or photos. */
 export function useSignOut() {
   const { signOut } = useAuth();
   const confirm = useConfirm();
-  const unsentEditCount = useSyncStatus((status) => status.pendingCount + status.refusedCount);
-  const unsentCount = unsentEditCount + useUploads().length;
+  const unsentCount = useUnsentCount();
 
   return async function requestSignOut() {
     const isConfirmed =

@@ -84,6 +84,16 @@ export function createSession({ authClient, api }) {
     });
   }
 
+  /** With `closesAgency`, the last admin closes the agency first. */
+  function deleteAccount({ password, closesAgency }) {
+    return runAuthentication(async () => {
+      await authClient.reauthenticate(password);
+      if (closesAgency) await api.agency.closeAgency();
+      await api.accounts.deleteMyAccount();
+      signOut({ notice: 'Your account has been deleted.' });
+    });
+  }
+
   const actions = {
     signIn: (credentials) =>
       runAuthentication(async () => setUser(await authClient.signIn(credentials))),
@@ -92,6 +102,7 @@ export function createSession({ authClient, api }) {
     joinAgency: (invite, credentials) =>
       enterAgency(credentials, () => api.accounts.redeemInvite(invite)),
     signOut,
+    deleteAccount,
   };
 
   return { store, actions, start, finishSignOut };

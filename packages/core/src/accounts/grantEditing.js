@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {
   ACTIONS,
   AREAS,
@@ -50,5 +51,13 @@ export function hidesParticipants(access) {
       getGrantedScope(access, 'events', 'view'),
       getGrantedScope(access, 'people', 'view'),
     ) > 0
+  );
+}
+
+/** Whether two `{ role, grants }` allow the same, however their grants are listed. */
+export function isSameAccess(firstAccess, secondAccess) {
+  return (
+    firstAccess.role === secondAccess.role &&
+    isEqual(normalizeGrants(firstAccess.grants), normalizeGrants(secondAccess.grants))
   );
 }

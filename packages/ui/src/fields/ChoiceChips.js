@@ -16,7 +16,9 @@ export function ChoiceChips({ label, options, value, onChange, error, hint, disa
             icon={option.icon}
             selected={option.value === value}
             disabled={disabled || option.disabled}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              if (option.value !== value) onChange(option.value);
+            }}
           />
         ))}
       </View>

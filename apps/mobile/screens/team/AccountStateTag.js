@@ -1,0 +1,15 @@
+import { Tag } from '@callboard/ui';
+import { useNow } from '../../lib/useNow';
+
+const STATE_TAGS = {
+  active: { label: 'Active', tone: 'success' },
+  invited: { label: 'Invited', tone: 'primary' },
+  expired: { label: 'Invite expired', tone: 'warning' },
+  disabled: { label: 'Disabled', tone: 'error' },
+};
+
+export function AccountStateTag({ account }) {
+  const now = useNow();
+  const hasExpired = account.state === 'invited' && account.expiresAt <= now;
+  return <Tag {...STATE_TAGS[hasExpired ? 'expired' : account.state]} />;
+}
