@@ -1,7 +1,7 @@
 // Node runs this module in tests and benchmarks, so its relative imports name their extension.
 import { canWriteDirectly } from '@callboard/core/operations';
 import { disableNetwork, doc, enableNetwork } from 'firebase/firestore';
-import { httpsCallable } from 'firebase/functions';
+import { createFunctionCaller } from './createFunctionCaller.js';
 import { fetchQuery, watchDocument, watchQuery } from './transportReads.js';
 import { writeDirectly } from './transportWrites.js';
 
@@ -9,11 +9,7 @@ import { writeDirectly } from './transportWrites.js';
 export function createFirebaseTransport({ firestore, functions }, identity) {
   const agencyRef = doc(firestore, 'agencies', identity.agencyId);
   const accountRef = doc(agencyRef, 'accounts', identity.userId);
-
-  async function callFunction(name, input) {
-    const { data } = await httpsCallable(functions, name)(input);
-    return data;
-  }
+  const callFunction = createFunctionCaller(functions);
 
   async function sendThroughFunction(operations) {
     const { results } = await callFunction('applyOperations', { operations });
@@ -37,7 +33,7 @@ export function createFirebaseTransport({ firestore, functions }, identity) {
 
   return {
     sendOperations,
-    getServerTime: async () => (await callFunction('getServerTime', {})).now,
+    getServerTime: async () => (await callFunction('getServerTime')).now,
     fetchQuery: (query) => fetchQuery(agencyRef, query),
     watchQuery: (query, observer) => watchQuery(agencyRef, query, observer),
     watchAgency: (observer) => watchDocument(agencyRef, observer),

@@ -128,11 +128,11 @@ export function createSyncEngine({
   return {
     start,
     stop,
-    reconnect,
     setHasNetwork,
     store: context.store.reader,
     actions: {
       ...createActions(context),
+      reconnect,
       retryOperations: writeQueue.retryOperations,
       discardOperations: writeQueue.discardOperations,
       loadEventRange: (startMs, endMs) => loadRecords(selectInterval(startMs, endMs)),
@@ -147,6 +147,7 @@ export function createSyncEngine({
     getLoadStatus,
     loadRecords,
     isPending: (collection, id) => queueState.getPendingEntries(collection, id).length > 0,
+    subscribeToRefusals: writeQueue.subscribeToRefusals,
     subscribeToPending: queueState.subscribeToRecord,
   };
 }

@@ -1,3 +1,4 @@
+import { createEmitter } from '../support/emitter.js';
 import { createMutex } from '../support/mutex.js';
 import { groupRefusedEntries } from './dependencies.js';
 import { deleteEntries, readEntries, writeEntries } from './queueStorage.js';
@@ -7,6 +8,7 @@ const getOperationIds = (entries) => entries.map(({ operation }) => operation.id
 /** Changes the queue: first in storage, then in memory, then in the account's other tabs. */
 export function createWriteQueue({ queueState, storage, shardStorage, tabs, clock }) {
   const runExclusive = createMutex();
+  const refusalEmitter = createEmitter();
   let lastSequence = 0;
 
   function adoptEntries(entries) {
@@ -14,10 +16,16 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
     queueState.setEntries(entries);
   }
 
+  function announceRefusals(entries) {
+    const refusedEntries = entries.filter(({ state }) => state === 'refused');
+    if (refusedEntries.length > 0) refusalEmitter.emit(refusedEntries);
+  }
+
   function publishEntries(entries) {
     if (entries.length === 0) return;
     tabs.postMessage({ entries, removedIds: [] });
     adoptEntries(entries);
+    announceRefusals(entries);
   }
 
   function storeEntries(entries) {
@@ -115,10 +123,12 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
       ),
     );
     queueState.removeEntries(removedIds);
+    announceRefusals(entries);
   }
 
   const makeExclusive = (change) => (input) => runExclusive(() => change(input));
   return {
+    subscribeToRefusals: refusalEmitter.subscribe,
     loadEntries: makeExclusive(loadEntries),
     appendOperations: makeExclusive(appendOperations),
     recordResults: makeExclusive(recordResults),

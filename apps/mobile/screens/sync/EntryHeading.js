@@ -1,0 +1,24 @@
+import { AppText, spacing } from '@callboard/ui';
+import { StyleSheet, View } from 'react-native';
+import { useTimeFormat } from '../../lib/useTimeFormat';
+import { getEntryAction } from './describeEntry';
+
+export function EntryHeading({ entry }) {
+  const { formatDateTime } = useTimeFormat();
+  const action = getEntryAction(entry);
+  const details = [entry.label && action, entry.queuedAt && formatDateTime(entry.queuedAt)];
+  return (
+    <View style={styles.heading}>
+      <AppText variant="bodyStrong" numberOfLines={2}>
+        {entry.label || action}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs },
+});
