@@ -4,11 +4,13 @@ import { PERSON_KIND_LABELS } from '../records/index.js';
 const BOOKING_SUFFIXES = { confirmed: '', option: ', on option', released: ', released' };
 
 function listParticipants(event, { people, personId, includePrivate }) {
-  return Object.entries(event.participants).flatMap(([id, entry]) => {
+  // The entries of a shared copy carry the names that its reader cannot look up.
+  return Object.entries(event.participants).flatMap(([id, { name: sharedName, ...entry }]) => {
     const person = people.get(id);
+    const name = person?.fullName ?? sharedName;
     const isListed = includePrivate || entry.booking === 'confirmed' || id === personId;
-    if (!person || !isListed) return [];
-    return { id, name: person.fullName, email: includePrivate ? person.email : null, entry };
+    if (!name || person?.deleted || !isListed) return [];
+    return { id, name, email: (includePrivate && person?.email) || null, entry };
   });
 }
 

@@ -15,7 +15,7 @@ export async function writeAgencyArchive(fetchPage, { now, onProgress }) {
   let recordCount = 0;
   let cursor = null;
   do {
-    const { collection, records, nextCursor } = await fetchPage({ cursor });
+    const { collection, records, nextCursor } = await fetchPage(cursor ? { cursor } : {});
     if (!linesByCollection.has(collection)) linesByCollection.set(collection, []);
     // Serialising page by page keeps the screen responding and frees each page's objects.
     linesByCollection

@@ -23,5 +23,12 @@ const compareProblems = (first, second) =>
 export async function previewImport(source, agency, choices = {}, signal = undefined) {
   const preview = await PREVIEWS_BY_SOURCE_TYPE[source.type](source, agency, choices, signal);
   const problems = [...source.problems, ...preview.problems].sort(compareProblems);
-  return { columns: [], targets: [], questions: [], ...preview, problems };
+  return {
+    collection: source.collection,
+    columns: [],
+    targets: [],
+    questions: [],
+    ...preview,
+    problems,
+  };
 }

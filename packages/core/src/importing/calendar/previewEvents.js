@@ -22,7 +22,7 @@ export async function previewEvents({ occurrences }, agency, choices, signal) {
     fieldDefs: selectFieldDefs(agency.fieldDefs.values(), 'event'),
   };
   const matchEvent = await createEventMatcher(agency.events, occurrences, signal);
-  const preview = { collection: 'events', newRecords: [], duplicates: [], problems: [] };
+  const preview = { newRecords: [], duplicates: [], problems: [] };
   const buildsByEvent = new Map();
   const reportedProblems = new Set();
 

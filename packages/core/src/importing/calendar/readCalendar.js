@@ -122,5 +122,9 @@ export async function readCalendar(text, now) {
     },
   );
   occurrences.sort((first, second) => first.start - second.start);
-  return { type: 'calendar', occurrences, problems };
+  const interval =
+    occurrences.length > 0
+      ? { start: occurrences[0].start, end: occurrences.at(-1).start + 1 }
+      : null;
+  return { type: 'calendar', collection: 'events', occurrences, interval, problems };
 }

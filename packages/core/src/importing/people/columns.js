@@ -40,7 +40,7 @@ export function listTargets(fieldDefs) {
     value: getCustomTarget(fieldDef),
     label: fieldDef.name,
   }));
-  return [...BUILT_IN_TARGETS, ...customTargets, ...FALLBACK_TARGETS];
+  return [...FALLBACK_TARGETS, ...BUILT_IN_TARGETS, ...customTargets];
 }
 
 /** Returns the column that `parseCell` takes. `values` are the column's filled cells. */

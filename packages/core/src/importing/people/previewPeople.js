@@ -17,7 +17,7 @@ async function previewRows(rows, readRow, { people }, choices, signal) {
   const { answers = {}, kind: chosenKind = 'talent' } = choices;
   const matchPerson = await createPersonMatcher(people, signal);
   const questionsById = new Map();
-  const preview = { collection: 'people', newRecords: [], duplicates: [], problems: [] };
+  const preview = { newRecords: [], duplicates: [], problems: [] };
 
   function parseEntry(column, cell) {
     const result = parseCell(column, cell);

@@ -121,5 +121,5 @@ export async function readCards(text) {
     const message = `Contact photos are not imported (${formatCount(photoCount, 'photo')}).`;
     problems.push(createWarning(FILE_POSITION, '', message));
   }
-  return { type: 'cards', cards, problems };
+  return { type: 'cards', collection: 'people', cards, problems };
 }

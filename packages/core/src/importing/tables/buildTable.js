@@ -129,5 +129,5 @@ export async function buildTable(rawSheets) {
     });
   }
   if (rows.length === 0) throw new ImportError('This file has column headings but no rows.');
-  return { type: 'table', headings: columns.headings, rows, problems };
+  return { type: 'table', collection: 'people', headings: columns.headings, rows, problems };
 }

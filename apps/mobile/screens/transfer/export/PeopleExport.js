@@ -1,0 +1,62 @@
+import { PERSON_KIND_LABELS } from '@callboard/core/records';
+import { formatCount } from '@callboard/core/text';
+import {
+  AppButton,
+  AppText,
+  ButtonRow,
+  ChoiceChips,
+  Panel,
+  SectionHeading,
+  SwitchRow,
+} from '@callboard/ui';
+import { useState } from 'react';
+import { toOptions } from '../../../lib/toOptions';
+import { useExports } from '../../../lib/useExports';
+import { usePeople } from '../../../lib/useRoster';
+import { useTask } from '../../../lib/useTask';
+
+const KIND_OPTIONS = toOptions({ all: 'All', ...PERSON_KIND_LABELS });
+
+function FormatButton({ label, ...options }) {
+  const { exportPeople } = useExports();
+  const { run, isRunning } = useTask(() => exportPeople(options));
+  const isEmpty = options.people.length === 0;
+  return (
+    <AppButton variant="tonal" label={label} loading={isRunning} disabled={isEmpty} onPress={run} />
+  );
+}
+
+export function PeopleExport() {
+  const [kind, setKind] = useState('all');
+  const [includePrivate, setIncludePrivate] = useState(true);
+  const people = usePeople({ kinds: kind === 'all' ? undefined : [kind] });
+  const options = { people, includePrivate };
+
+  return (
+    <>
+      <SectionHeading title="People" detail={formatCount(people.length, 'person', 'people')} />
+      <Panel>
+        <AppText variant="caption" color="textSecondary">
+          CSV opens in a spreadsheet, and vCard in an address book.
+        </AppText>
+        <ChoiceChips
+          label="Kind of person"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={setKind}
+        />
+        <SwitchRow
+          flush
+          label="Include notes and hidden fields"
+          description="Turn off for a file that leaves the agency."
+          value={includePrivate}
+          onValueChange={setIncludePrivate}
+        />
+        <ButtonRow>
+          <FormatButton format="csv" label="Export CSV" {...options} />
+          <FormatButton format="vcf" label="Export vCard" {...options} />
+        </ButtonRow>
+      </Panel>
+    </>
+  );
+}
