@@ -1,4 +1,4 @@
-import { PERSON_KIND_LABELS, PERSON_KINDS, withDefaults } from '@callboard/core/records';
+import { PERSON_KIND_LABELS, PERSON_KINDS } from '@callboard/core/records';
 import { collapseWhitespace, foldText } from '@callboard/core/text';
 import {
   AppButton,
@@ -77,10 +77,7 @@ function PickerSheet({
   }
 
   const creation = useTask(async (kind) => {
-    const personId = await createRecord(
-      'people',
-      withDefaults('people', { kind, fullName: typedName }),
-    );
+    const personId = await createRecord('people', { kind, fullName: typedName });
     changeQuery('', [...checkedIds, personId]);
     togglePerson(personId);
   });

@@ -1,14 +1,17 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
 import { ItemRow } from '@callboard/ui';
 import { memo } from 'react';
+import { useIsPending } from '../context/agency';
 import { PersonAvatar } from './PersonAvatar';
 
 /** A list row. `onPress` receives the person's id, so that one callback can serve every row. */
 export const PersonRow = memo(function PersonRow({ person, onPress, ...rowProps }) {
+  const isPending = useIsPending('people', person.id);
+  const details = isPending ? ['Waiting to sync'] : person.tags;
   return (
     <ItemRow
       title={person.fullName}
-      subtitle={[PERSON_KIND_LABELS[person.kind], ...person.tags].join(' · ')}
+      subtitle={[PERSON_KIND_LABELS[person.kind], ...details].join(' · ')}
       left={<PersonAvatar personId={person.id} size={44} />}
       numberOfLines={1}
       onPress={() => onPress(person.id)}

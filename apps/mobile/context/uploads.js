@@ -17,7 +17,7 @@ export function UploadProvider({ userId, agencyId, children }) {
   const store = useStore();
   const account = useAccount();
   const { updateRecord } = useActions();
-  const { isReady } = useSyncStatus();
+  const isReady = useSyncStatus((status) => status.isReady);
   const isOnline = useIsOnline();
 
   const queue = useMemo(() => {
@@ -45,6 +45,20 @@ export function UploadProvider({ userId, agencyId, children }) {
     });
     return queue.stop;
   }, [queue, isReady, media, store, account, updateRecord]);
+
+  // A refusal can end when its record loads, is restored or loses a photo.
+  useEffect(() => {
+    function retryAffectedUploads(changes) {
+      for (const { id, state, recordId } of queue.getUploads()) {
+        if (state === 'refused' && changes.some((change) => change.id === recordId))
+          queue.retryUpload(id);
+      }
+    }
+    const unsubscribers = ['people', 'events'].map((collection) =>
+      store.subscribe(collection, retryAffectedUploads),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [queue, store]);
 
   useEffect(() => {
     if (isOnline) queue.retryFailedUploads();

@@ -17,7 +17,7 @@ function describeState({ state, message }, isOnline) {
   if (state === 'refused') return message;
   if (!isOnline) return 'Will upload when you are back online';
   if (state === 'failed') return 'Upload failed. Trying again soon.';
-  return state === 'uploading' ? 'Uploading…' : 'Waiting to upload';
+  return state === 'waiting' ? 'Waiting to upload' : 'Uploading…';
 }
 
 function UploadRow({ upload }) {

@@ -5,13 +5,12 @@ import { ContactSection } from '../../components/person/ContactSection';
 import { PersonHeaderCard } from '../../components/person/PersonHeaderCard';
 import { PhotosSection } from '../../components/person/PhotosSection';
 import { SizesSection } from '../../components/person/SizesSection';
+import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { Screen } from '../../components/Screen';
-import { useCan } from '../../context/agency';
-import { DeletedPerson } from './detail/DeletedPerson';
+import { useCan, useLoadedRecord } from '../../context/agency';
 import { PersonMenu } from './detail/PersonMenu';
 import { QuickActions } from './detail/QuickActions';
 import { UpcomingSection } from './detail/UpcomingSection';
-import { PersonLoader } from './PersonLoader';
 
 function PersonDetail({ person, navigation }) {
   const canEdit = useCan()('edit', 'people', person);
@@ -49,15 +48,8 @@ function PersonDetail({ person, navigation }) {
 }
 
 export function PersonDetailScreen({ navigation, route }) {
-  return (
-    <PersonLoader personId={route.params.personId}>
-      {(person) =>
-        person.deleted ? (
-          <DeletedPerson person={person} />
-        ) : (
-          <PersonDetail key={person.id} person={person} navigation={navigation} />
-        )
-      }
-    </PersonLoader>
-  );
+  const { record, status } = useLoadedRecord('people', route.params.personId);
+  if (record && !record.deleted)
+    return <PersonDetail key={record.id} person={record} navigation={navigation} />;
+  return <RecordUnavailable title="Person" collection="people" record={record} status={status} />;
 }

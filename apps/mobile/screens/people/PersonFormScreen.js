@@ -1,19 +1,17 @@
 import { PERSON_KINDS, withDefaults } from '@callboard/core/records';
+import { RecordUnavailable } from '../../components/RecordUnavailable';
+import { useRecordSnapshot } from '../../lib/useRecordSnapshot';
 import { PersonForm } from './form/PersonForm';
-import { PersonLoader } from './PersonLoader';
+
+function ExistingPersonForm({ personId }) {
+  const { snapshot, record, status } = useRecordSnapshot('people', personId);
+  if (snapshot) return <PersonForm person={snapshot} />;
+  return <RecordUnavailable title="Person" collection="people" record={record} status={status} />;
+}
 
 export function PersonFormScreen({ route }) {
   const { personId, kind } = route.params ?? {};
-  if (personId) {
-    return (
-      <PersonLoader personId={personId}>
-        {(person) => <PersonForm key={personId} person={person} />}
-      </PersonLoader>
-    );
-  }
-  const newPerson = withDefaults('people', {
-    fullName: '',
-    ...(PERSON_KINDS.includes(kind) && { kind }),
-  });
-  return <PersonForm person={newPerson} />;
+  if (personId) return <ExistingPersonForm key={personId} personId={personId} />;
+  const values = { fullName: '', ...(PERSON_KINDS.includes(kind) && { kind }) };
+  return <PersonForm person={withDefaults('people', values)} />;
 }

@@ -1,1 +1,10 @@
-export const trashRoutes = [];
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
+
+export const trashRoutes = [
+  {
+    name: 'RecentlyDeleted',
+    component: RecentlyDeletedScreen,
+    path: 'recently-deleted',
+    title: 'Recently deleted',
+  },
+];

@@ -60,7 +60,7 @@ export function buildCallSheet({
   function formatCallTime(interval) {
     if (days.length === 1) return formatTimes(interval);
     const dayNames = getDays(interval).map((day) => formatDayKey(day, 'ddd D'));
-    return `${dayNames.join(' – ')}, ${formatTimes(interval)}`;
+    return `${dayNames.join(' – ')}\n${formatTimes(interval)}`;
   }
 
   const rows = listParticipantRows(event, getPerson, formatCallTime);

@@ -18,7 +18,7 @@ const STYLES = `
   td { padding: 7pt 10pt 7pt 0; border-bottom: 0.5pt solid var(--line); vertical-align: top; }
   td:first-child { width: 40%; font-weight: 600; }
   td.muted { color: var(--muted); }
-  td.call-time { width: 26%; padding-right: 0; font-variant-numeric: tabular-nums; font-weight: 600; text-align: right; }
+  td.call-time { width: 26%; padding-right: 0; font-variant-numeric: tabular-nums; font-weight: 600; text-align: right; white-space: pre-line; }
   .notes { padding-top: 8pt; white-space: pre-wrap; }
 `;
 

@@ -80,7 +80,7 @@ function renderCard(card) {
 function renderOverviewPages(cards, agencyName) {
   const pageCount = Math.ceil(cards.length / OVERVIEW_PAGE_SIZE);
   const rowCount = cards.length > 4 ? 2 : 1;
-  const columnCount = Math.ceil(Math.min(cards.length, OVERVIEW_PAGE_SIZE) / rowCount);
+  const columnCount = rowCount === 1 ? cards.length : OVERVIEW_PAGE_SIZE / rowCount;
   const gridStyle = `--column-count: ${columnCount}; grid-template-rows: repeat(${rowCount}, 1fr)`;
   const figures = cards.map(
     (card, index) => markup`

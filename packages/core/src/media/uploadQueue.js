@@ -15,8 +15,9 @@ const WAITING = { state: 'waiting', progress: 0, message: null };
 /**
  * Uploads images one at a time and writes each key to its record only after both files are stored.
  *
- * An upload's `state` is 'waiting', 'uploading', 'failed' (retried with back-off, without limit) or
- * 'refused' (its record cannot take it; kept with a `message` until it is retried or discarded).
+ * An upload's `state` is 'waiting', 'uploading', 'attaching' (its key is being written), 'failed'
+ * (retried with back-off, without limit) or 'refused' (its record cannot take it; kept with a
+ * `message` until it is retried or discarded).
  *
  * `storage` is durable and per account: listManifests(), saveUpload(manifest, files),
  * readFiles(id) -> { image, thumbnail } | null, and removeUpload(id).
@@ -27,6 +28,7 @@ export function createUploadQueue({ agencyId, storage, media, createId }) {
   // Null while the queue is stopped.
   let records = null;
   let restoration = null;
+  let currentAttempt = Promise.resolve();
   let isDraining = false;
   let retryTimer = null;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -69,7 +71,6 @@ export function createUploadQueue({ agencyId, storage, media, createId }) {
     await putFile(getThumbnailKey(mediaKey), { bytes: thumbnail, mime });
     updateUpload(id, { progress: PROGRESS.thumbnailUploaded });
     await putFile(mediaKey, { bytes: image, mime });
-    updateUpload(id, { progress: PROGRESS.imageUploaded });
   }
 
   async function processUpload(upload) {
@@ -82,10 +83,11 @@ export function createUploadQueue({ agencyId, storage, media, createId }) {
     // Another browser tab has completed or discarded this upload.
     if (!files) return removeUpload(upload.id);
     await putFiles(upload, files);
-    if (!findUpload(upload.id)) return removeRemoteFiles(upload);
+    if (!findUpload(upload.id)) return undefined;
     // The record can change during a slow upload; the next attempt then reports the refusal.
     if (!records || records.getTargetError(upload)) return updateUpload(upload.id, WAITING);
 
+    updateUpload(upload.id, { state: 'attaching', progress: PROGRESS.imageUploaded });
     try {
       await records.attachUpload(upload);
     } catch (error) {
@@ -101,9 +103,10 @@ export function createUploadQueue({ agencyId, storage, media, createId }) {
     clearTimeout(retryTimer);
     while (records && findByState('waiting')) {
       const upload = findByState('waiting');
-      await processUpload(upload).catch(() =>
+      currentAttempt = processUpload(upload).catch(() =>
         updateUpload(upload.id, { state: 'failed', progress: 0 }),
       );
+      await currentAttempt;
     }
     isDraining = false;
     if (!records || !findByState('failed')) return;
@@ -177,10 +180,12 @@ export function createUploadQueue({ agencyId, storage, media, createId }) {
 
     async discardUpload(id) {
       const upload = findUpload(id);
+      if (!upload) return;
+      setUploads(uploads.filter((other) => other !== upload));
       // Without stored files, another tab has completed the upload and the record names its key.
-      const isUnattached = upload?.state !== 'uploading' && (await storage.readFiles(id)) !== null;
-      await removeUpload(id);
-      if (upload && isUnattached) removeRemoteFiles(upload);
+      const isUnattached = upload.state !== 'attaching' && (await storage.readFiles(id)) !== null;
+      await storage.removeUpload(id);
+      if (isUnattached) currentAttempt.then(() => removeRemoteFiles(upload));
     },
   };
 }

@@ -6,14 +6,14 @@ import {
   SIZE_DEFINITIONS,
 } from './definitions.js';
 
-const STORED_PRECISION_CM = 0.01;
+const STORED_PRECISION_CM = 0.001;
 
 /** Rounds to half an inch, unless the value was entered in quarter inches. */
 function convertToInches(centimetres) {
   const inches = centimetres / CM_PER_INCH;
   const quarterInches = Math.round(inches * 4) / 4;
   const isExact = Math.abs(quarterInches * CM_PER_INCH - centimetres) < STORED_PRECISION_CM;
-  return isExact && !Number.isInteger(centimetres) ? quarterInches : Math.round(inches * 2) / 2;
+  return isExact ? quarterInches : Math.round(inches * 2) / 2;
 }
 
 /** Formats a stored size as `178`, `5'10"` or `32"`. `units` is 'metric' or 'imperial'. */

@@ -82,5 +82,6 @@ export function parseSize(key, text, units) {
   const number =
     type === 'number' ? parseShoeSize(notation) : parseCentimetres(notation, type, units);
   if (number === null) return { error: FORMAT_MESSAGES[type] };
-  return validateSize(key, Math.round(number * 100) / 100, type === 'number' ? '' : ' cm');
+  // Three decimals hold any quarter inch exactly.
+  return validateSize(key, Math.round(number * 1000) / 1000, type === 'number' ? '' : ' cm');
 }

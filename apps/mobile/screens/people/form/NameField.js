@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { usePeopleNamed } from '../../../lib/useRoster';
 
 /** The name input. It warns of a namesake, without blocking the save. */
-export function NameField({ control, personId, onSubmitEditing }) {
+export function NameField({ control, personId }) {
   const fullName = useWatch({ control, name: 'fullName' });
   const hasNamesake = usePeopleNamed(fullName).some(({ id }) => id !== personId);
   return (
@@ -15,7 +15,6 @@ export function NameField({ control, personId, onSubmitEditing }) {
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}
-      onSubmitEditing={onSubmitEditing}
     />
   );
 }

@@ -1,30 +1,26 @@
 import { canEditAllPersonFields } from '@callboard/core/permissions';
-import { PERSON_KIND_LABELS, PERSON_KINDS } from '@callboard/core/records';
-import {
-  AppButton,
-  Callout,
-  FormChoiceChips,
-  FormTextField,
-  Panel,
-  SectionHeading,
-} from '@callboard/ui';
+import { PERSON_KIND_LABELS } from '@callboard/core/records';
+import { FormChoiceChips, FormTextField, Panel, SectionHeading } from '@callboard/ui';
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { CustomFieldInputs } from '../../../components/customFields/CustomFieldInputs';
-import { Screen } from '../../../components/Screen';
+import { FormScreen } from '../../../components/FormScreen';
 import { useAccount, useCan } from '../../../context/agency';
+import { toOptions } from '../../../lib/toOptions';
 import { CoverPhotoField } from './CoverPhotoField';
 import { NameField } from './NameField';
 import { SizeFields } from './SizeFields';
 import { TagsField } from './TagsField';
 import { usePersonForm } from './usePersonForm';
 
-const KIND_OPTIONS = PERSON_KINDS.map((value) => ({ value, label: PERSON_KIND_LABELS[value] }));
+const KIND_OPTIONS = toOptions(PERSON_KIND_LABELS);
 
 export function PersonForm({ person }) {
   const account = useAccount();
   const can = useCan();
-  const { control, coverPhoto, setCoverPhoto, changeUnits, savePerson, isSaving, hasSizeErrors } =
-    usePersonForm(person);
+  const navigation = useNavigation();
+  const { form, coverPhoto, changeCoverPhoto, changeUnits, savePerson } = usePersonForm(person);
+  const { control, formState } = form;
   const kind = useWatch({ control, name: 'kind' });
 
   const isNew = !person.id;
@@ -33,17 +29,18 @@ export function PersonForm({ person }) {
   const editTitle = person.id === account.personId ? 'Edit profile' : 'Edit person';
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={isNew ? 'New person' : editTitle}
-      footer={canSave && <AppButton label="Save" loading={isSaving} onPress={savePerson} />}
+      isAllowed={canSave}
+      onSave={savePerson}
+      onSaved={(personId) =>
+        isNew ? navigation.replace('PersonDetail', { personId }) : navigation.goBack()
+      }
     >
-      {!canSave && (
-        <Callout tone="warning">You do not have permission to save this person.</Callout>
-      )}
-      {person.deleted && <Callout tone="warning">This person has been deleted.</Callout>}
       <Panel>
-        <CoverPhotoField person={person} photo={coverPhoto} onChange={setCoverPhoto} />
-        <NameField control={control} personId={person.id} onSubmitEditing={savePerson} />
+        <CoverPhotoField person={person} photo={coverPhoto} onChange={changeCoverPhoto} />
+        <NameField control={control} personId={person.id} />
         {showsAllFields && (
           <FormChoiceChips control={control} name="kind" label="Kind" options={KIND_OPTIONS} />
         )}
@@ -53,7 +50,6 @@ export function PersonForm({ person }) {
           label="Phone"
           inputMode="tel"
           autoComplete="off"
-          onSubmitEditing={savePerson}
         />
         <FormTextField
           control={control}
@@ -63,11 +59,10 @@ export function PersonForm({ person }) {
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          onSubmitEditing={savePerson}
         />
       </Panel>
-      {(kind === 'talent' || hasSizeErrors) && (
-        <SizeFields control={control} onChangeUnits={changeUnits} onSubmitEditing={savePerson} />
+      {(kind === 'talent' || formState.errors.sizes) && (
+        <SizeFields control={control} onChangeUnits={changeUnits} />
       )}
       {showsAllFields && (
         <>
@@ -85,6 +80,6 @@ export function PersonForm({ person }) {
           </Panel>
         </>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -14,7 +14,7 @@ function getInputProps({ key, type }, units) {
     : { inputMode: 'decimal', suffix: 'in' };
 }
 
-export function SizeFields({ control, onChangeUnits, onSubmitEditing }) {
+export function SizeFields({ control, onChangeUnits }) {
   const units = useWatch({ control, name: 'sizes.units' });
   return (
     <>
@@ -27,7 +27,7 @@ export function SizeFields({ control, onChangeUnits, onSubmitEditing }) {
             name={`sizes.inputs.${definition.key}`}
             label={definition.label}
             autoComplete="off"
-            onSubmitEditing={onSubmitEditing}
+
             style={styles.field}
             {...getInputProps(definition, units)}
           />
