@@ -1,3 +1,4 @@
+import { getFieldDefLimitError } from '../customFields/index.js';
 import { can, canEditAllPersonFields, OWN_PROFILE_FIELDS } from '../permissions/index.js';
 import {
   getCustomValueError,
@@ -25,6 +26,13 @@ function checkCustomValues(operation, fieldDefs) {
     if (message) return createRefusal('invalid', message);
   }
   return null;
+}
+
+function checkFieldDefCount({ kind, collection, values }, record, fieldDefs) {
+  const addsRecord = kind === 'create' || (kind === 'restore' && record.deleted);
+  if (collection !== 'fieldDefs' || !addsRecord) return null;
+  const message = getFieldDefLimitError(fieldDefs.values(), (values ?? record).target);
+  return message ? createRefusal('invalid', message) : null;
 }
 
 function checkMediaKeys(collection, record) {
@@ -95,6 +103,7 @@ export function checkOperation({ account, operation, record, parent, fieldDefs =
   if (!operationSchema.safeParse(operation).success) return createRefusal('invalid');
   return (
     CHECKS_BY_KIND[operation.kind]({ account, operation, record, parent }) ??
-    checkCustomValues(operation, fieldDefs)
+    checkCustomValues(operation, fieldDefs) ??
+    checkFieldDefCount(operation, record, fieldDefs)
   );
 }

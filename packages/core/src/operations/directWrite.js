@@ -21,6 +21,8 @@ function getArrayChanges(patch) {
 /** Whether the rules can check `operation`. `record` is the server's version, if the device has one. */
 export function canWriteDirectly(operation, record, userId) {
   const { kind, collection, values, patch } = operation;
+  // Rules cannot count the existing definitions.
+  if (collection === 'fieldDefs' && ['create', 'restore'].includes(kind)) return false;
   // Rules cannot loop over media keys to check their prefixes.
   if (kind === 'create')
     return getMediaKeys(collection, values).length === 0 && !values.coverPhotoKey;

@@ -19,6 +19,7 @@ export const LIMITS = {
   photoBytes: 10 * 1024 * 1024,
   tagCount: 30,
   customValueCount: 200,
+  fieldDefCount: 100,
   optionCount: 200,
   minimumSize: 1,
   maximumSize: 300,

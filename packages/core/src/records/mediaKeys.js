@@ -9,7 +9,7 @@ export function createMediaKey({ agencyId, recordId, fileId, mime }) {
 }
 
 export function getThumbnailKey(mediaKey) {
-  return mediaKey.replace(/\.(jpg|png)$/, '.thumb.jpg');
+  return mediaKey.replace(/\.(jpg|png)$/, '.thumb.$1');
 }
 
 export function getMediaKeys(collection, record) {
