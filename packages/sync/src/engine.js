@@ -1,6 +1,6 @@
 import { loadCopy } from './copy/copyLoader.js';
 import { MANIFEST_KEY, parseManifest } from './copy/manifest.js';
-import { selectInterval } from './copy/queries.js';
+import { selectDeletedRecords, selectInterval } from './copy/queries.js';
 import { createEngineContext } from './engineContext.js';
 import { createActions } from './queue/actions.js';
 import { groupRefusedEntries } from './queue/dependencies.js';
@@ -135,6 +135,7 @@ export function createSyncEngine({
       reconnect,
       retryOperations: writeQueue.retryOperations,
       discardOperations: writeQueue.discardOperations,
+      loadDeletedEvents: () => loadRecords([selectDeletedRecords('events')]),
       loadEventRange: (startMs, endMs) => loadRecords(selectInterval(startMs, endMs)),
     },
     /** `listener` is called when any of the getters below may return a new value. */

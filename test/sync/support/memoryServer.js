@@ -18,6 +18,7 @@ export function createMemoryServer({
 } = {}) {
   // `records` is keyed by `<collection>/<id>`, and `receipts` by operation id.
   let state = { accounts: new Map(), receipts: new Map(), records: new Map() };
+  let cachedLists = {};
   let sharedCopies = { participants: [], profiles: [] };
   let agency = {
     id: agencyId,
@@ -35,8 +36,10 @@ export function createMemoryServer({
   function listRecords(collection) {
     if (collection === 'accounts') return [...state.accounts.values()];
     if (collection in sharedCopies) return sharedCopies[collection];
-    const prefix = `${collection}/`;
-    return [...state.records].filter(([key]) => key.startsWith(prefix)).map(([, record]) => record);
+    cachedLists[collection] ??= [...state.records]
+      .filter(([key, record]) => record && key.startsWith(`${collection}/`))
+      .map(([, record]) => record);
+    return cachedLists[collection];
   }
 
   const indexById = (collection) =>
@@ -60,6 +63,7 @@ export function createMemoryServer({
   }
 
   function publishChanges() {
+    cachedLists = {};
     notifyListeners();
     scheduleTrigger(refreshSharedCopies);
   }

@@ -1,21 +1,20 @@
+import { isDeepStrictEqual } from 'node:util';
 import { createMemoryNetwork } from './memoryNetwork.js';
 
 const cloneValue = (value) => JSON.parse(JSON.stringify(value ?? null));
 
 /** Returns a function that gives the query's changes since its last call, or undefined for none. */
 function trackQueryChanges(server, query) {
-  let previousTexts = null;
+  let previousResult = null;
   return () => {
-    const texts = new Map(
-      server.runQuery(query).map((record) => [record.id, JSON.stringify(record)]),
+    const result = new Map(server.runQuery(query).map((record) => [record.id, record]));
+    const records = [...result.values()].filter(
+      (record) => !isDeepStrictEqual(record, previousResult?.get(record.id)),
     );
-    const records = [...texts]
-      .filter(([id, text]) => previousTexts?.get(id) !== text)
-      .map(([, text]) => JSON.parse(text));
-    const removedIds = [...(previousTexts?.keys() ?? [])].filter((id) => !texts.has(id));
-    const isChanged = previousTexts === null || records.length + removedIds.length > 0;
-    previousTexts = texts;
-    return isChanged ? { records, removedIds } : undefined;
+    const removedIds = [...(previousResult?.keys() ?? [])].filter((id) => !result.has(id));
+    const isChanged = previousResult === null || records.length + removedIds.length > 0;
+    previousResult = result;
+    return isChanged ? cloneValue({ records, removedIds }) : undefined;
   };
 }
 

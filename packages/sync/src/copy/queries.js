@@ -18,6 +18,10 @@ export function selectRecord(collection, recordId) {
   return { collection, filter: { field: 'id', value: recordId } };
 }
 
+export function selectDeletedRecords(collection) {
+  return { collection, filter: { field: 'deleted', value: true } };
+}
+
 export function selectEventChildren(collection, eventId) {
   return { collection, filter: { field: 'eventId', value: eventId } };
 }
