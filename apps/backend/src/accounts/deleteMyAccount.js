@@ -1,3 +1,4 @@
+import { isLastAdmin } from '@callboard/core/accounts';
 import { MINUTE_MS } from '@callboard/core/records';
 import { createError } from '../callables/errors.js';
 import { readDocument, readDocuments, readQuery, runTransaction } from '../database/documents.js';
@@ -6,7 +7,6 @@ import { getAccountRef, getAgencyRef, getMembershipRef } from '../database/refer
 import { deleteReaderDocuments } from '../sharing/fanOut.js';
 import { setPersonAccountState } from './accountStore.js';
 import { deleteAccountData, deleteSignIn } from './deleteUserData.js';
-import { isLastAdmin } from './lastAdmin.js';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 

@@ -1,3 +1,4 @@
+import { isActiveAdmin, isLastAdmin } from '@callboard/core/accounts';
 import { grantsSchema, ROLES } from '@callboard/core/permissions';
 import { idSchema } from '@callboard/core/records';
 import { z } from 'zod';
@@ -10,7 +11,6 @@ import { getAccountRef, getRecordRef } from '../database/references.js';
 import { readManagedAccount, resolveAccess } from './access.js';
 import { setPersonAccountState } from './accountStore.js';
 import { syncAuthUser } from './authUsers.js';
-import { isActiveAdmin, isLastAdmin } from './lastAdmin.js';
 
 const inputSchema = z.object({
   accountId: idSchema,

@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { newAgencySchema } from '@callboard/core/accounts';
 import { buildRecord } from '@callboard/core/operations';
 import { getDefaultGrants } from '@callboard/core/permissions';
 import {
   AGENCY_FORMAT_VERSION,
-  createRequiredTextSchema,
   DEFAULT_EVENT_TYPES,
   emailSchema,
-  LIMITS,
   withDefaults,
 } from '@callboard/core/records';
-import { z } from 'zod';
 import { syncAuthUser } from '../accounts/authUsers.js';
 import { parseInput } from '../callables/createCallable.js';
 import { createError } from '../callables/errors.js';
@@ -20,11 +18,6 @@ import {
   getMembershipRef,
   getRecordRef,
 } from '../database/references.js';
-
-const inputSchema = z.object({
-  agencyName: createRequiredTextSchema('Agency name', LIMITS.nameLength).trim(),
-  fullName: createRequiredTextSchema('Your name', LIMITS.nameLength).trim(),
-});
 
 function writeNewAgency(transaction, { userId, email }, { agencyName, fullName }) {
   const agencyId = randomUUID();
@@ -81,7 +74,7 @@ function writeNewAgency(transaction, { userId, email }, { agencyName, fullName }
 
 /** Idempotent: a repeated call returns the agency that the caller already created. */
 export async function createAgency({ caller, data }) {
-  const input = parseInput(inputSchema, data);
+  const input = parseInput(newAgencySchema, data);
   const agencyId = await runTransaction(async (transaction) => {
     const membership = await readDocument(getMembershipRef(caller.userId), transaction);
     if (!membership) return writeNewAgency(transaction, caller, input);

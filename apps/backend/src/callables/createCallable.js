@@ -1,6 +1,7 @@
 import { isNull, omitBy } from 'es-toolkit';
 import { onCall } from 'firebase-functions/https';
-import { createError, getErrorMessage } from './errors.js';
+import { getErrorMessage } from './errorReasons.js';
+import { createError } from './errors.js';
 
 /** Wraps `handler({ caller, data, services })` as a callable Function for signed-in users. */
 export function createCallable(handler, services) {

@@ -1,3 +1,4 @@
+import { isActiveAdmin } from '@callboard/core/accounts';
 import {
   getParentReference,
   getReferencedRecords,
@@ -6,7 +7,6 @@ import {
 import { pickBy, uniqBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { deletePendingInvite, readAccountsOfPeople } from '../accounts/accountStore.js';
-import { isActiveAdmin } from '../accounts/lastAdmin.js';
 import { encodeDocument, isValidId, readDocuments, readQuery } from '../database/documents.js';
 import { queryActiveAdmins } from '../database/queries.js';
 import {

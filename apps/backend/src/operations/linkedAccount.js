@@ -1,7 +1,7 @@
+import { isLastAdmin } from '@callboard/core/accounts';
 import { createRefusal } from '@callboard/core/operations';
 import { canManageAccount } from '@callboard/core/permissions';
-import { isLastAdmin } from '../accounts/lastAdmin.js';
-import { getErrorMessage } from '../callables/errors.js';
+import { getErrorMessage } from '../callables/errorReasons.js';
 
 export function affectsAccount({ collection, kind }) {
   return collection === 'people' && (kind === 'delete' || kind === 'restore');

@@ -24,10 +24,12 @@ function getFieldDefs(records) {
 }
 
 function checkDependencies({ refusedCreateKeys }, operation) {
-  const namesRefusedCreate = [operation, ...getReferencedRecords(operation)].some((reference) =>
+  const dependencies = getReferencedRecords(operation);
+  if (operation.kind !== 'create') dependencies.push(operation);
+  const isBlocked = dependencies.some((reference) =>
     refusedCreateKeys.has(getRecordKey(reference)),
   );
-  return namesRefusedCreate ? createRefusal('dependency_refused') : null;
+  return isBlocked ? createRefusal('dependency_refused') : null;
 }
 
 /**
@@ -99,10 +101,13 @@ export function planBatch(storedState, operations, context) {
   for (const [index, operation] of operations.entries()) {
     const refusal = planOperation(state, operation, operations.slice(index + 1), context);
     if (refusal) {
-      if (operation.kind === 'create') state.refusedCreateKeys.add(getRecordKey(operation));
+      const leavesRecordMissing =
+        operation.kind === 'create' && refusal.reason !== 'already_exists';
+      if (leavesRecordMissing) state.refusedCreateKeys.add(getRecordKey(operation));
       results.push({ operationId: operation.id, status: 'refused', ...refusal });
       continue;
     }
+    state.refusedCreateKeys.delete(getRecordKey(operation));
     const record = state.records.get(getRecordKey(operation));
     results.push({ operationId: operation.id, status: 'applied', revision: record?.revision ?? 0 });
     byteCount += Buffer.byteLength(JSON.stringify(record ?? null));

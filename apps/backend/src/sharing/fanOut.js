@@ -23,15 +23,13 @@ export async function refreshCopiesForReader(agencyId, personId, earliestStart) 
   }
 }
 
-/** Refreshes other people's copies of the events that `personId` is on. */
+/** Refreshes everyone's copies of the events that `personId` is on. */
 export async function refreshCopiesNamingPerson(agencyId, personId) {
   const query = queryEventsOfPerson(agencyId, personId).select('id', 'start', 'participantIds');
   for await (const snapshots of readPages(query)) {
     const events = snapshots.map(decodeSnapshot);
-    const otherIds = events
-      .flatMap((event) => event.participantIds)
-      .filter((id) => id !== personId);
-    const readerIds = new Set(await findReaderIds(agencyId, otherIds));
+    const personIds = events.flatMap((event) => event.participantIds);
+    const readerIds = new Set(await findReaderIds(agencyId, personIds));
     const refreshEvent = ({ id, participantIds }) =>
       refreshEventCopies(
         agencyId,
