@@ -9,14 +9,14 @@ export function EventNotesFields({ control }) {
           control={control}
           name="notes"
           label="Notes"
-          hint="Everyone on the event sees these, talents included."
+          hint="Seen by everyone on the event"
           multiline
         />
         <FormTextField
           control={control}
           name="agencyNotes"
           label="Agency-only notes"
-          hint="Never shown to talents or clients, or on a call sheet."
+          hint="Never shown to talents or clients"
           multiline
         />
       </Panel>

@@ -1,4 +1,4 @@
-import { AppButton, EmptyState, useSnackbar } from '@callboard/ui';
+import { AppButton, EmptyState } from '@callboard/ui';
 import { useFormState } from 'react-hook-form';
 import { useTask } from '../lib/useTask';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
@@ -9,18 +9,13 @@ import { Screen } from './Screen';
  * the result of `onSave(values)` and may navigate away; a failed save keeps the form.
  */
 export function FormScreen({ form, isAllowed, renderActions, onSave, onSaved, ...screenProps }) {
-  const showSnackbar = useSnackbar();
   const { isDirty } = useFormState({ control: form.control });
   const allowLeave = useLeaveGuard(isDirty);
 
   const saveTask = useTask(async (values) => {
-    try {
-      const result = await onSave(values);
-      allowLeave();
-      onSaved(result);
-    } catch (error) {
-      showSnackbar(error.message);
-    }
+    const result = await onSave(values);
+    allowLeave();
+    onSaved(result);
   });
 
   // Typed text stays on screen if the permission is withdrawn while the form is open.
@@ -40,6 +35,7 @@ export function FormScreen({ form, isAllowed, renderActions, onSave, onSaved, ..
     <Screen
       {...screenProps}
       actions={renderActions?.(allowLeave)}
+      error={saveTask.error?.message}
       footer={
         <AppButton
           label="Save"

@@ -1,18 +1,17 @@
-import { AppButton, EmptyState, LoadingState, useSnackbar } from '@callboard/ui';
-import { useActions, useCan } from '../context/agency';
+import { AppButton, EmptyState, LoadingState } from '@callboard/ui';
+import { useCan } from '../context/agency';
+import { useRestoreRecord } from '../lib/useRestoreRecord';
 import { Screen } from './Screen';
 
 function DeletedState({ noun, collection, record }) {
   const canRestore = useCan()('delete', collection, record);
-  const { restoreRecord } = useActions();
-  const showSnackbar = useSnackbar();
-  const undoDeletion = () =>
-    restoreRecord(collection, record.id).catch((error) => showSnackbar(error.message));
+  const restoreRecord = useRestoreRecord();
+  const undoDeletion = () => restoreRecord(collection, record.id, `The ${noun} was restored`);
   return (
     <EmptyState
       icon="trash-can-outline"
       title={`This ${noun} was deleted`}
-      message={record.name ?? record.title}
+      message={record.fullName ?? record.name ?? record.title}
     >
       {canRestore && <AppButton label="Restore" icon="restore" onPress={undoDeletion} />}
     </EmptyState>
@@ -44,7 +43,7 @@ export function RecordUnavailable({ title, collection, record, status }) {
   const noun = title.toLowerCase();
   return (
     <Screen title={title}>
-      {record ? (
+      {record && !record.erased ? (
         <DeletedState noun={noun} collection={collection} record={record} />
       ) : (
         <AbsentState noun={noun} status={status} />

@@ -1,8 +1,29 @@
 import { listCustomValues } from '@callboard/core/customFields';
-import { Panel, SectionHeading, ValueRow } from '@callboard/ui';
+import { AppText, Panel, SectionHeading, spacing, ValueRow } from '@callboard/ui';
+import { StyleSheet, View } from 'react-native';
 import { useFieldDefs } from './useFieldDefs';
 
-/** A lock marks the values that talents do not see. */
+const MAX_INLINE_LENGTH = 24;
+
+/** A lock marks a value that talents do not see. A long value goes under its label. */
+function CustomValueRow({ fieldDef: { name, visibleToTalent }, text }) {
+  const isInline = text.length <= MAX_INLINE_LENGTH;
+  return (
+    <View role="group" aria-label={visibleToTalent ? name : `${name}, agency only`}>
+      <ValueRow
+        label={name}
+        icon={visibleToTalent ? undefined : 'lock-outline'}
+        value={isInline ? text : ''}
+      />
+      {!isInline && (
+        <AppText selectable variant="bodyStrong" style={styles.longValue}>
+          {text}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 export function CustomFieldValues({ target, values }) {
   const rows = listCustomValues(useFieldDefs(target), values);
   if (rows.length === 0) return null;
@@ -11,17 +32,14 @@ export function CustomFieldValues({ target, values }) {
     <>
       <SectionHeading title="Details" />
       <Panel divided>
-        {rows.map(({ fieldDef, text }) => (
-          <ValueRow
-            key={fieldDef.id}
-            role="group"
-            aria-label={fieldDef.visibleToTalent ? fieldDef.name : `${fieldDef.name}, agency only`}
-            label={fieldDef.name}
-            icon={fieldDef.visibleToTalent ? undefined : 'lock-outline'}
-            value={text}
-          />
+        {rows.map((row) => (
+          <CustomValueRow key={row.fieldDef.id} {...row} />
         ))}
       </Panel>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  longValue: { marginTop: -spacing.sm, marginBottom: spacing.md, marginHorizontal: spacing.lg },
+});

@@ -36,7 +36,7 @@ export function ParticipantDialog({ personId, entry, event, onChange, onRemove, 
         control={control}
         name="label"
         label="Role label"
-        placeholder={entry.role === 'talent' ? 'Lead' : 'Photographer, stylist…'}
+        hint={entry.role === 'talent' ? 'Such as Lead or Opening look' : 'Such as Photographer'}
         onSubmitEditing={submitForm}
       />
       {event && entry.role === 'talent' && (

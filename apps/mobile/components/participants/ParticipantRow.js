@@ -8,7 +8,8 @@ import { useCallTimeText } from './useCallTimeText';
 export function ParticipantRow({ personId, entry, event, showRole, ...rowProps }) {
   const name = usePersonName(personId, entry);
   const callTimeText = useCallTimeText(event, personId);
-  const roleText = [showRole && PERSON_KIND_LABELS[entry.role], entry.label]
+  const isRoleShown = showRole && !(entry.role === 'other' && entry.label);
+  const roleText = [isRoleShown && PERSON_KIND_LABELS[entry.role], entry.label]
     .filter(Boolean)
     .join(' · ');
   return (

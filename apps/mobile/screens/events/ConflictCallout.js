@@ -10,17 +10,20 @@ import { useTimeFormat } from '../../lib/useTimeFormat';
 export function ConflictCallout({ event, conflict: { personId, severity, other }, onOpenEvent }) {
   const name = usePersonName(personId, event.participants[personId]);
   const subject = useAccount().personId === personId ? 'You are' : `${name} is`;
-  const { formatInterval, formatTimeRange } = useTimeFormat();
+  const { formatInterval, formatTime } = useTimeFormat();
 
-  const interval = other.bookOut ?? getParticipantInterval(other.event, personId);
+  if (other.bookOut) {
+    return (
+      <Callout
+        tone={severity}
+      >{`${subject} unavailable, ${formatInterval(other.bookOut)}`}</Callout>
+    );
+  }
+
+  const interval = getParticipantInterval(other.event, personId);
   const dayKeys = [event, interval].flatMap((times) => Object.values(getDayRange(times)));
-  const timeText =
-    new Set(dayKeys).size === 1 && !interval.allDay
-      ? formatTimeRange(interval)
-      : formatInterval(interval);
-
-  if (other.bookOut)
-    return <Callout tone={severity}>{`${subject} unavailable, ${timeText}`}</Callout>;
+  const isDateImplied = new Set(dayKeys).size === 1 && !interval.allDay;
+  const timeText = isDateImplied ? formatTime(interval.start) : formatInterval(interval);
 
   const callout = (
     <Callout tone={severity}>

@@ -2,6 +2,7 @@ import { IconAction, OverflowMenu, useConfirm } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useCan } from '../../../context/agency';
 import { useDeleteWithUndo } from '../../../lib/useDeleteWithUndo';
+import { useExports } from '../../../lib/useExports';
 
 /** The header's actions. `onChange` receives the changed fields of `event`. */
 export function EventActions({ event, onChange }) {
@@ -9,6 +10,7 @@ export function EventActions({ event, onChange }) {
   const can = useCan();
   const confirm = useConfirm();
   const deleteWithUndo = useDeleteWithUndo();
+  const { exportEvent } = useExports();
   const eventId = event.id;
   const canEdit = can('edit', 'events', event);
   // A shared copy lacks private fields and people, so a record made from it would be incomplete.
@@ -40,6 +42,7 @@ export function EventActions({ event, onChange }) {
       icon: 'content-copy',
       onPress: () => navigation.push('TemplateForm', { fromEventId: eventId }),
     },
+    { label: 'Add to calendar', icon: 'calendar-export', onPress: () => exportEvent(eventId) },
     canEdit &&
       event.status !== 'cancelled' && {
         label: 'Cancel event',
