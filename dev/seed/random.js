@@ -1,5 +1,7 @@
 import seedrandom from 'seedrandom';
 
+const UUID_TEMPLATE = 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx';
+
 /** Returns helpers whose results depend only on `seed` and the order of the calls. */
 export function createRandom(seed) {
   const nextFraction = seedrandom(seed);
@@ -9,6 +11,7 @@ export function createRandom(seed) {
   return {
     nextFraction,
     pickInteger,
+    createUuid: () => UUID_TEMPLATE.replace(/x/g, () => pickInteger(0, 15).toString(16)),
     pickBoolean: (probability) => nextFraction() < probability,
     pickItem: (items) => items[pickInteger(0, items.length - 1)],
     /** Favours the start of `items`: the first quarter gets half of the picks. */

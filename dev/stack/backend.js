@@ -11,7 +11,7 @@ import { assertEmulatorCommands, assertPortsFree } from './prerequisites.js';
  * Without `dataDirectory` they start empty and keep nothing.
  */
 export async function startBackend(
-  { addresses, bindHost = addresses.host, dataDirectory, exportOnExit = false, onMessage },
+  { addresses, bindHost = addresses.host, dataDirectory, onMessage, ...emulatorOptions },
   onExit,
 ) {
   assertEmulatorCommands();
@@ -29,7 +29,7 @@ export async function startBackend(
 
   const importDirectory = dataDirectory && path.join(dataDirectory, 'emulators');
   return startEmulators(
-    { addresses, bindHost, temporaryDirectory, importDirectory, exportOnExit },
+    { addresses, bindHost, temporaryDirectory, importDirectory, ...emulatorOptions },
     onExit,
   );
 }

@@ -40,7 +40,7 @@ async function assertFunctionsLoaded({ urls }) {
  * Data is loaded from `importDirectory`, and saved there on exit if `exportOnExit` is true.
  */
 export async function startEmulators(
-  { addresses, bindHost, temporaryDirectory, importDirectory, exportOnExit },
+  { addresses, bindHost, temporaryDirectory, importDirectory, exportOnExit, withFunctions = true },
   onExit,
 ) {
   const configFile = await writeEmulatorConfig(addresses, bindHost);
@@ -55,7 +55,7 @@ export async function startEmulators(
     [
       'emulators:exec',
       'node dev/stack/keepAlive.js',
-      '--only=auth,firestore,functions',
+      `--only=auth,firestore${withFunctions ? ',functions' : ''}`,
       `--project=${PROJECT_ID}`,
       `--config=${configFile}`,
       '--log-verbosity=QUIET',
@@ -90,6 +90,6 @@ export async function startEmulators(
   if (cli.exitCode !== null) {
     throw new SetupError('The Firebase emulators failed to start. See the error above.');
   }
-  await assertFunctionsLoaded(addresses);
+  if (withFunctions) await assertFunctionsLoaded(addresses);
   return { exited: cli.then(({ exitCode }) => exitCode ?? 1) };
 }
