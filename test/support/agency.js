@@ -10,8 +10,12 @@ function createParticipantEntry({ id, kind, personId, role }) {
 }
 
 /** Seeds a new agency, so that no test depends on the data of another. */
-export async function createTestAgency({ name = 'Test Agency', adminName = 'Alex Admin' } = {}) {
-  const agency = await seedAgency(adminSdk, { name, admin: { fullName: adminName } });
+export async function createTestAgency({
+  name = 'Test Agency',
+  adminName = 'Alex Admin',
+  sdk = adminSdk,
+} = {}) {
+  const agency = await seedAgency(sdk, { name, admin: { fullName: adminName } });
   const getDocument = (collection, recordId) => agency.ref.collection(collection).doc(recordId);
 
   return {
