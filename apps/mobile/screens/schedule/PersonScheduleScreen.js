@@ -45,9 +45,7 @@ export function PersonScheduleScreen({ route }) {
   const [period, setPeriod] = useState('upcoming');
 
   if (!person || person.deleted) {
-    return (
-      <RecordUnavailable title="Schedule" collection="people" record={person} status={status} />
-    );
+    return <RecordUnavailable title="Person" collection="people" record={person} status={status} />;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { hasOverlap } from '../time/index.js';
-import { createEventBooking, isCancelled } from './entries.js';
+import { createEventBooking, hasValidTimes, isCancelled } from './entries.js';
 
 /** A conflict is a 'warning' (amber) if either side is only an option, and else an 'error' (red). */
 function createConflict(booking, other) {
@@ -25,7 +25,7 @@ export function getBookingConflicts(index, booking) {
  * record or an unsaved `{id?, start, end, allDay, status, participants}`.
  */
 export function getEventConflicts(index, event, onlyPersonId = null) {
-  if (!(event.start < event.end)) return [];
+  if (!hasValidTimes(event)) return [];
   return index
     .getActiveParticipantIds(event)
     .filter((personId) => !onlyPersonId || personId === onlyPersonId)

@@ -51,3 +51,8 @@ export function compareEntries(first, second) {
 export function isCancelled(entry) {
   return entry.event?.status === 'cancelled';
 }
+
+/** A form's draft can have missing or reversed times. */
+export function hasValidTimes({ start, end }) {
+  return Number.isFinite(start) && Number.isFinite(end) && start < end;
+}

@@ -7,7 +7,7 @@ import { getOptionRank } from './options.js';
 export function getEventOverview(index, event, personId) {
   const conflicts = getEventConflicts(index, event, personId);
   return {
-    participantIds: index.getActiveParticipantIds(event),
+    participantIds: index.getSortedParticipantIds(event),
     severity: getWorstSeverity(conflicts),
     optionRank: getOptionRank(index, event, personId),
     hasSlot: getSlotInterval(event, personId) !== null,

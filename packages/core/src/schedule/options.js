@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { ALL_TIME } from '../time/index.js';
-import { compareIds, createEventBooking } from './entries.js';
+import { compareIds, createEventBooking, hasValidTimes } from './entries.js';
 
 const LAST = Number.MAX_SAFE_INTEGER;
 
@@ -17,7 +17,7 @@ function compareOptions(first, second, personId) {
 
 /** Returns the other events that hold the person on option at an overlapping time, by rank. */
 export function getRivalOptions(index, event, personId) {
-  if (!(event.start < event.end)) return [];
+  if (!hasValidTimes(event)) return [];
   return index
     .getActiveBookings(createEventBooking(event, personId), personId)
     .filter((other) => other.state === 'option' && other.id !== event.id)

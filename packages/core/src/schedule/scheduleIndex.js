@@ -1,4 +1,4 @@
-import { isOnEvent } from '../records/index.js';
+import { isOnEvent, PERSON_KINDS } from '../records/index.js';
 import { hasOverlap } from '../time/index.js';
 import { createBookOutTable } from './bookOutTable.js';
 import { compareEntries, createEventBooking, isCancelled } from './entries.js';
@@ -84,9 +84,17 @@ export function createScheduleIndex(store) {
     );
   }
 
+  /** Orders by role, talents first, because the key order of a stored map is arbitrary. */
+  function getSortedParticipantIds(event) {
+    const getRoleOrder = (personId) => PERSON_KINDS.indexOf(event.participants[personId].role);
+    return getActiveParticipantIds(event)
+      .sort()
+      .sort((firstId, secondId) => getRoleOrder(firstId) - getRoleOrder(secondId));
+  }
+
   /** Omits hidden people. A shared copy carries the names that its reader cannot look up. */
   function getParticipantNames(event) {
-    return getActiveParticipantIds(event).flatMap(
+    return getSortedParticipantIds(event).flatMap(
       (personId) => getPersonName(personId) ?? event.participants[personId].name ?? [],
     );
   }
@@ -110,6 +118,7 @@ export function createScheduleIndex(store) {
     getActiveBookings,
     getAllBookings,
     getActiveParticipantIds,
+    getSortedParticipantIds,
     getParticipantNames,
     getPersonName,
     getNameVersion: () => nameVersion,

@@ -1,5 +1,5 @@
 import { addMonths, formatMonth, getMonthStart } from '@callboard/core/time';
-import { AppDialog, AppText, IconAction, spacing } from '@callboard/ui';
+import { AppDialog, AppText, IconAction, spacing, TOUCH_TARGET } from '@callboard/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MonthGrid, WeekdayRow } from './MonthGrid';
@@ -34,13 +34,14 @@ export function JumpToDateDialog({ day, onSelect, onDismiss }) {
           />
         </View>
         <WeekdayRow />
-        <MonthGrid
-          showSixWeeks
-          month={month}
-          markedDates={{ [day]: { selected: true } }}
-          dayComponent={PickerDay}
-          onSelect={onSelect}
-        />
+        <View style={styles.grid}>
+          <MonthGrid
+            month={month}
+            markedDates={{ [day]: { selected: true } }}
+            dayComponent={PickerDay}
+            onSelect={onSelect}
+          />
+        </View>
       </View>
     </AppDialog>
   );
@@ -50,5 +51,7 @@ const styles = StyleSheet.create({
   // Seven touch targets need the dialog's side padding.
   picker: { marginHorizontal: -spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center' },
+  // Room for six weeks keeps the buttons in place from month to month.
+  grid: { minHeight: 6 * TOUCH_TARGET },
   month: { flex: 1, textAlign: 'center' },
 });

@@ -1,9 +1,12 @@
+import { splitWords } from '@callboard/core/text';
 import { formatDay } from '@callboard/core/time';
 import { AppText, Icon, radii, spacing, Touchable, useAppTheme } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { Hatching } from '../dated/Hatching';
 import { OverflowBlock } from '../dated/OverflowBlock';
 import { useEntryAppearance } from '../dated/useEntryAppearance';
+
+const MIN_FULL_TITLE_WIDTH = 80;
 
 /** A confirmed booking is solid, an option is dashed, and everything else is a light tint. */
 function getBlockColors({ tint, status, rankLabel }, colors) {
@@ -14,12 +17,13 @@ function getBlockColors({ tint, status, rankLabel }, colors) {
   return { color: tint.text, backgroundColor: tint.background };
 }
 
-function BookingBlock({ entry, frame, actions }) {
+function BookingBlock({ entry, frame, isNarrow, actions }) {
   const { colors } = useAppTheme();
   const appearance = useEntryAppearance(entry);
   const { title, status, statusIcon, rankLabel, firstDay, accessibleName } = appearance;
   const { color, ...colorStyle } = getBlockColors(appearance, colors);
-  const label = rankLabel ? `${rankLabel} · ${title}` : title;
+  const shownTitle = isNarrow ? splitWords(title)[0] : title;
+  const label = rankLabel ? `${rankLabel} · ${shownTitle}` : shownTitle;
   return (
     <Touchable
       aria-label={`${accessibleName}, ${formatDay(firstDay)}`}
@@ -56,22 +60,27 @@ export function SchedulerBlock({ block, personName, metrics, actions }) {
   return block.isOverflow ? (
     <OverflowBlock isNarrow title={personName} entries={entries} actions={actions} style={frame} />
   ) : (
-    <BookingBlock entry={entries[0]} frame={frame} actions={actions} />
+    <BookingBlock
+      isNarrow={block.end - block.start < MIN_FULL_TITLE_WIDTH}
+      entry={entries[0]}
+      frame={frame}
+      actions={actions}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   // The block is drawn smaller than its touch target.
-  target: { position: 'absolute', paddingVertical: spacing.xs, paddingLeft: 2, paddingRight: 1 },
+  target: { position: 'absolute', paddingVertical: spacing.xs, paddingLeft: spacing.xxs },
   block: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     overflow: 'hidden',
-    paddingLeft: 5,
+    paddingLeft: spacing.xs,
     borderRadius: radii.sm,
   },
-  option: { paddingLeft: spacing.xs, borderWidth: 1.5, borderStyle: 'dashed' },
+  option: { borderWidth: 1.5, borderStyle: 'dashed' },
   label: { flex: 1 },
   cancelledLabel: { textDecorationLine: 'line-through' },
 });
