@@ -1,1 +1,3 @@
 export * from './fingerprint.js';
+export * from './history.js';
+export * from './messages.js';

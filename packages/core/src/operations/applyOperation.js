@@ -1,3 +1,5 @@
+import { UPSERT_COLLECTIONS } from './mergeRules.js';
+
 function applyChange(target, { action, path, value }) {
   const [key, ...remainingPath] = path;
   if (remainingPath.length > 0) {
@@ -67,6 +69,7 @@ export function applyOperation(record, operation, context) {
     revision: record.revision + 1,
     lastOperationId: operationId,
   };
+  if (kind === 'create') return { ...record, ...operation.values, ...metadata };
   if (kind === 'delete') return { ...record, ...metadata, deleted: true, deletedAt: context.now };
   if (kind === 'restore') return { ...record, ...metadata, deleted: false, deletedAt: null };
   return { ...applyPatch(record, operation.patch), ...metadata };

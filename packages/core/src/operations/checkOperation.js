@@ -9,6 +9,7 @@ import {
   RECORD_SCHEMAS,
 } from '../records/index.js';
 import { applyPatch, buildRecord } from './applyOperation.js';
+import { UPSERT_COLLECTIONS } from './mergeRules.js';
 import { operationSchema } from './operationSchema.js';
 import { getAssignedValues, getParentReference } from './references.js';
 import { createRefusal } from './refusals.js';
@@ -58,7 +59,7 @@ function checkCreate({ account, operation, record, parent }) {
     userId: account.id,
   });
   if (!can(account, 'create', collection, created)) return createRefusal('forbidden');
-  if (record) return createRefusal('already_exists');
+  if (record && !UPSERT_COLLECTIONS.includes(collection)) return createRefusal('already_exists');
   return checkMediaKeys(collection, created) ?? checkParent(operation, parent);
 }
 

@@ -18,3 +18,6 @@ export const IMMUTABLE_FIELDS = {
   bookOuts: ['personId', 'parentOwnerId'],
   replies: ['eventId', 'personId', 'parentOwnerId'],
 };
+
+/** A reply's id is derived, so two devices can both create it. The later create replaces its values. */
+export const UPSERT_COLLECTIONS = ['replies'];

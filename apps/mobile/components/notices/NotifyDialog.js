@@ -1,0 +1,87 @@
+import { getDefaultMessage, getReminderMessage, summarizeDelivery } from '@callboard/core/notices';
+import { createRequiredTextSchema, LIMITS } from '@callboard/core/records';
+import { formatCount } from '@callboard/core/text';
+import { AppDialog, Callout, FormTextField, useSnackbar } from '@callboard/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useIsOnline } from '../../context/agency';
+import { useScheduleQuery } from '../../context/schedule';
+import { useTask } from '../../lib/useTask';
+import { useTimeFormat } from '../../lib/useTimeFormat';
+import { ConnectionNotice } from '../ConnectionNotice';
+import { useSendNotice } from './useSendNotice';
+
+const resolver = zodResolver(
+  z.object({ message: createRequiredTextSchema('Message', LIMITS.messageLength) }),
+);
+
+function describeRecipients(participantCount, removedCount) {
+  const groups = [
+    participantCount > 0 && formatCount(participantCount, 'person', 'people'),
+    removedCount > 0 && `${formatCount(removedCount, 'person', 'people')} taken off it`,
+  ];
+  return groups.filter(Boolean).join(' and ');
+}
+
+function NoticeForm({ event, removedPersonIds = [], onlyPersonIds, onDismiss }) {
+  const isOnline = useIsOnline();
+  const showSnackbar = useSnackbar();
+  const sendNotice = useSendNotice(event.id);
+  const { formatInterval } = useTimeFormat();
+  const participantIds = useScheduleQuery((index) => index.getActiveParticipantIds(event), [event]);
+  const getMessage = onlyPersonIds ? getReminderMessage : getDefaultMessage;
+  const { control, handleSubmit } = useForm({
+    resolver,
+    defaultValues: { message: getMessage(event, formatInterval) },
+  });
+  const messageLength = useWatch({ control, name: 'message' }).length;
+
+  const sendTask = useTask(async ({ message }) => {
+    const recipients = await sendNotice({
+      message,
+      removedPersonIds,
+      ...(onlyPersonIds && { onlyPersonIds }),
+    });
+    showSnackbar(summarizeDelivery(recipients));
+    onDismiss();
+  });
+  const recipientsText = describeRecipients(
+    (onlyPersonIds ?? participantIds).length,
+    removedPersonIds.length,
+  );
+
+  return (
+    <AppDialog
+      visible
+      title={onlyPersonIds ? 'Send a reminder?' : 'Notify participants?'}
+      message={`About ${event.title}, to ${recipientsText}.`}
+      onDismiss={onDismiss}
+      actions={[
+        { label: 'Not now', onPress: onDismiss },
+        {
+          label: 'Send',
+          disabled: !isOnline,
+          loading: sendTask.isRunning,
+          onPress: handleSubmit(sendTask.run),
+        },
+      ]}
+    >
+      <FormTextField
+        control={control}
+        name="message"
+        label="Message"
+        multiline
+        hint={`${messageLength} of ${LIMITS.messageLength}`}
+      />
+      <ConnectionNotice />
+      {sendTask.error && isOnline ? <Callout tone="error">{sendTask.error.message}</Callout> : null}
+    </AppDialog>
+  );
+}
+
+/** With `onlyPersonIds`, it sends a reminder to those participants. */
+export function NotifyDialog({ visible, ...formProps }) {
+  // Mounting on open resets the message and the notice's id.
+  return visible ? <NoticeForm {...formProps} /> : null;
+}

@@ -1,0 +1,53 @@
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+import { stopNotifications } from '../lib/push/systemNotifications';
+import { usePreference } from './preferences';
+import { useServices } from './services';
+
+const UNREGISTER_TIMEOUT_MS = 3000;
+
+const PushContext = createContext(null);
+
+const logPushError = (error) => console.warn('Push registration is unavailable', error);
+
+/** Returns `{ isEnabled, setEnabled, unregisterDevice }`. */
+export function usePush() {
+  return useContext(PushContext);
+}
+
+export function PushProvider({ userId, agencyId, children }) {
+  const { push, createPushSettings } = useServices();
+  const settings = useMemo(
+    () => createPushSettings({ userId, agencyId }),
+    [createPushSettings, userId, agencyId],
+  );
+  // The last value from the server, for an offline start.
+  const [isEnabled, cacheEnabled] = usePreference('notificationsEnabled', true);
+  const tokenRef = useRef(null);
+
+  useEffect(() => settings.watchEnabled(cacheEnabled, logPushError), [settings, cacheEnabled]);
+
+  useEffect(() => {
+    async function registerDevice() {
+      tokenRef.current = await push.register();
+      if (tokenRef.current) await settings.addToken(tokenRef.current);
+    }
+    if (push) registerDevice().catch(logPushError);
+  }, [push, settings]);
+
+  const contextValue = useMemo(() => {
+    /** Never rejects, and resolves after a timeout while offline. */
+    function unregisterDevice() {
+      const removal = Promise.allSettled([
+        tokenRef.current && settings.removeToken(tokenRef.current),
+        stopNotifications(),
+      ]);
+      return Promise.race([
+        removal,
+        new Promise((resolve) => setTimeout(resolve, UNREGISTER_TIMEOUT_MS)),
+      ]);
+    }
+    return { isEnabled, setEnabled: settings.setEnabled, unregisterDevice };
+  }, [isEnabled, settings]);
+
+  return <PushContext value={contextValue}>{children}</PushContext>;
+}
