@@ -1,0 +1,13 @@
+import { ToggleChip } from '@callboard/ui';
+import { toggleElement } from './toggleElement';
+
+export function OptionChips({ options, selectedOptions, onChange }) {
+  return options.map((option) => (
+    <ToggleChip
+      key={option}
+      label={option}
+      selected={selectedOptions.includes(option)}
+      onPress={() => onChange(toggleElement(selectedOptions, option))}
+    />
+  ));
+}

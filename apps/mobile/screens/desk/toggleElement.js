@@ -1,0 +1,3 @@
+export function toggleElement(list, element) {
+  return list.includes(element) ? list.filter((other) => other !== element) : [...list, element];
+}

@@ -1,0 +1,48 @@
+import { getParticipantInterval } from '@callboard/core/schedule';
+import { getDayKey } from '@callboard/core/time';
+import { getZoneCity, isAbroad } from '@callboard/core/zones';
+import { AppText, createThemedStyles, Panel, spacing, ToggleChip, Touchable } from '@callboard/ui';
+import { useNavigation } from '@react-navigation/native';
+import moment from 'moment';
+import { useLinks } from '../../lib/links';
+import { useTimeFormat } from '../../lib/useTimeFormat';
+
+export function NextEventCard({ booking: { event, personId, start, state }, now }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { openMaps } = useLinks();
+  const { formatInterval, formatTimeRange } = useTimeFormat();
+  const interval = getParticipantInterval(event, personId);
+  const formatTimes = getDayKey(start) === getDayKey(now) ? formatTimeRange : formatInterval;
+  const timing = start > now ? `Next, ${moment(start).from(now)}` : 'Now';
+
+  return (
+    <Panel style={styles.card}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+      >
+        <AppText variant="captionStrong" color="onPrimary">
+          {state === 'option' ? `${timing} · On option` : timing}
+        </AppText>
+        <AppText variant="title" color="onPrimary" numberOfLines={3}>
+          {event.title}
+        </AppText>
+        <AppText color="onPrimary">
+          {[formatTimes(interval), event.location].filter(Boolean).join(' · ')}
+        </AppText>
+        {isAbroad(event) && (
+          <AppText color="onPrimary">{`${formatInterval(interval, event.timeZone)} ${getZoneCity(event.timeZone)} time`}</AppText>
+        )}
+      </Touchable>
+      {event.location ? (
+        <ToggleChip icon="directions" label="Directions" onPress={() => openMaps(event.location)} />
+      ) : null}
+    </Panel>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: spacing.xs, backgroundColor: colors.primary },
+  summary: { gap: spacing.xs },
+}));

@@ -1,0 +1,61 @@
+import { sortLatestFirst } from '@callboard/core/notices';
+import { AppText, EmptyState, Panel, spacing } from '@callboard/ui';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { useRecord, useRecords } from '../../context/agency';
+import { useTimeFormat } from '../../lib/useTimeFormat';
+import { listStyles, NO_SCROLL_ANCHOR } from '../schedule/lists/listStyles';
+
+function UpdateCard({ update: { eventId, title, message, sentAt } }) {
+  const navigation = useNavigation();
+  const { formatDateTime } = useTimeFormat();
+  const event = useRecord('events', eventId);
+  return (
+    <View style={listStyles.row}>
+      <Panel
+        style={styles.card}
+        onPress={event && (() => navigation.navigate('EventDetail', { eventId }))}
+      >
+        <AppText variant="small" color="textSecondary">
+          {formatDateTime(sentAt)}
+        </AppText>
+        <AppText variant="subheading">{title}</AppText>
+        <AppText color="textSecondary">{message}</AppText>
+      </Panel>
+    </View>
+  );
+}
+
+const getUpdateId = (update) => update.id;
+const renderUpdate = ({ item }) => <UpdateCard update={item} />;
+
+export function UpdatesScreen() {
+  const records = useRecords('updates');
+  const updates = useMemo(() => sortLatestFirst(records), [records]);
+  return (
+    <Screen title="Updates" scroll={false}>
+      <FlashList
+        data={updates}
+        keyExtractor={getUpdateId}
+        renderItem={renderUpdate}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState
+            icon="bell-outline"
+            title="No updates yet"
+            message="Messages from your agency about your bookings appear here."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.lg },
+  card: { gap: spacing.xxs },
+});

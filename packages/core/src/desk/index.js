@@ -1,0 +1,2 @@
+export * from './sizeRanges.js';
+export * from './talentFilter.js';
