@@ -1,5 +1,5 @@
 import { httpsCallable } from 'firebase/functions';
-import { OFFLINE_MESSAGE, ServiceError, UNEXPECTED_MESSAGE } from '../lib/api/ServiceError';
+import { OFFLINE_MESSAGE, ServiceError, UNEXPECTED_MESSAGE } from '../lib/api/ServiceError.js';
 
 // The SDK appends the HTTP status to each message. A network failure and a server crash share the
 // code functions/internal, and only status 0 tells them apart.

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useAccount } from '../context/agency';
+import { RefusalAnnouncer } from '../screens/sync/RefusalAnnouncer';
 import { buildLinkingConfig } from './buildLinkingConfig';
 import { createPaneNavigator } from './PaneNavigator';
 import { renderScreenLayout, renderScreens } from './renderScreens';
@@ -9,6 +11,13 @@ import { getTabNames, TABS_ROUTE } from './tabs';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const Stack = createPaneNavigator();
+
+/** Reacts to what happens outside any one screen. */
+function BackgroundListeners() {
+  const navigation = useNavigation();
+  const openSync = useCallback(() => navigation.navigate('Sync'), [navigation]);
+  return <RefusalAnnouncer onReview={openSync} />;
+}
 
 export function AgencyNavigation() {
   const account = useAccount();
@@ -26,6 +35,7 @@ export function AgencyNavigation() {
         <Stack.Screen name={TABS_ROUTE}>{renderTabs}</Stack.Screen>
         {renderScreens(Stack, routes.stackRoutes)}
       </Stack.Navigator>
+      <BackgroundListeners />
     </ThemedNavigationContainer>
   );
 }

@@ -1,10 +1,12 @@
 import { createThemedStyles, EmptyState } from '@callboard/ui';
 import {
+  CommonActions,
   createNavigatorFactory,
   getFocusedRouteNameFromRoute,
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { NativeStackView } from '@react-navigation/native-stack';
+import { useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PaneProvider } from './paneContext';
 import { getPaneLayout } from './paneLayout';
@@ -24,11 +26,24 @@ function PaneNavigator({ initialTabName, ...navigatorProps }) {
   );
 
   const [tabsRoute] = state.routes;
-  const tab = TABS[getFocusedRouteNameFromRoute(tabsRoute) ?? initialTabName];
+  const tabName = getFocusedRouteNameFromRoute(tabsRoute) ?? initialTabName;
+  const tab = TABS[tabName];
   const { isSplit, tabWidth, detailWidth } = getPaneLayout({
     width,
     fillsWidth: !tab.emptyDetail,
     hasDetail: state.index > 0,
+  });
+
+  // The tabs remount when they move between panes, which clears their navigation state.
+  const wasSplitRef = useRef(isSplit);
+  useEffect(() => {
+    if (wasSplitRef.current === isSplit) return;
+    wasSplitRef.current = isSplit;
+    navigation.dispatch({
+      ...CommonActions.setParams({ screen: tabName }),
+      source: tabsRoute.key,
+      target: state.key,
+    });
   });
 
   const tabsDescriptor = descriptors[tabsRoute.key];
