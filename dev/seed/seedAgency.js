@@ -4,17 +4,12 @@ import { getDefaultGrants, normalizeGrants } from '@callboard/core/permissions';
 import {
   AGENCY_FORMAT_VERSION,
   DEFAULT_EVENT_TYPES,
-  encodeRecord,
   RECORD_SCHEMAS,
   withDefaults,
 } from '@callboard/core/records';
-import { Timestamp } from 'firebase-admin/firestore';
+import { encodeDocument } from './documents.js';
 
 export const SEED_PASSWORD = 'callboard-demo';
-
-export function encodeDocument(record) {
-  return encodeRecord(record, Timestamp.fromMillis);
-}
 
 /**
  * Creates an agency with its admin and the default event types, bypassing rules and callables.

@@ -1,7 +1,7 @@
 import { createParticipant, decodeRecord, HOUR_MS } from '@callboard/core/records';
+import { updateDocument } from '@callboard/dev/seed/documents';
 import { getLocalTime } from '@callboard/dev/seed/relativeTime';
-import { encodeDocument, seedAgency } from '@callboard/dev/seed/seedAgency';
-import { FieldValue } from 'firebase-admin/firestore';
+import { seedAgency } from '@callboard/dev/seed/seedAgency';
 import { adminSdk } from './stack.js';
 
 /** Takes a person record or a user. */
@@ -43,13 +43,7 @@ export async function createTestAgency({
       return docs.map((snapshot) => decodeRecord(snapshot.data()));
     },
 
-    /** Writes `values` as the server would, with a new revision and update time. */
-    async updateRecord(collection, recordId, values) {
-      await getDocument(collection, recordId).update({
-        updatedAt: FieldValue.serverTimestamp(),
-        revision: FieldValue.increment(1),
-        ...encodeDocument(values),
-      });
-    },
+    updateRecord: (collection, recordId, values) =>
+      updateDocument(getDocument(collection, recordId), values),
   };
 }
