@@ -1,8 +1,9 @@
 import { formatDuration } from '@callboard/core/events';
-import { Icon, ItemRow, radii, spacing, Tag } from '@callboard/ui';
+import { Icon, ItemRow, radii, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '../../context/agency';
 import { useEventType } from '../../lib/useEventType';
+import { PendingTag } from '../PendingTag';
 
 /** `rowProps` are passed to ItemRow. */
 export function TemplateRow({ template, ...rowProps }) {
@@ -19,7 +20,7 @@ export function TemplateRow({ template, ...rowProps }) {
           <Icon name="calendar-plus" size={22} color={tint.text} />
         </View>
       }
-      right={isPending && <Tag label="Waiting to sync" icon="cloud-upload-outline" />}
+      right={isPending && <PendingTag />}
       {...rowProps}
     />
   );

@@ -14,7 +14,7 @@ import { useDeleteWithUndo } from '../../lib/useDeleteWithUndo';
 import { useToday } from '../../lib/useNow';
 import { usePersonName } from '../../lib/usePersonName';
 import { useRecordSnapshot } from '../../lib/useRecordSnapshot';
-import { setFormValues } from '../events/form/setFormValues';
+import { setFormValues } from '../../lib/setFormValues';
 import { IntervalFields } from './IntervalFields';
 
 const MAX_NAMED_EVENTS = 5;

@@ -4,8 +4,10 @@ import { AppButton, useSnackbar } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { CustomFieldValues } from '../../components/customFields/CustomFieldValues';
 import { EventAttachments } from '../../components/media/EventAttachments';
+import { NoticeSection, StaleNoticeCallout } from '../../components/notices/NoticeSection';
 import { useIsPersonDeleted } from '../../components/participants/useIsPersonDeleted';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
+import { ReplySection } from '../../components/replies/ReplySection';
 import { Screen } from '../../components/Screen';
 import { useCan, useLoadedRecord } from '../../context/agency';
 import { useDocuments } from '../../lib/documents';
@@ -14,6 +16,7 @@ import { EventActions } from './detail/EventActions';
 import { EventNotes } from './detail/EventNotes';
 import { EventPeople } from './detail/EventPeople';
 import { EventSummary } from './detail/EventSummary';
+import { SavePrompts } from './detail/SavePrompts';
 import { useSaveEvent } from './useSaveEvent';
 
 function EventDetail({ event, params }) {
@@ -63,6 +66,8 @@ function EventDetail({ event, params }) {
         event={event}
         onOpenEvent={(eventId) => navigation.push('EventDetail', { eventId })}
       />
+      {canEdit && <StaleNoticeCallout event={event} />}
+      <ReplySection event={event} />
       <EventPeople
         event={event}
         personIds={personIds}
@@ -72,6 +77,8 @@ function EventDetail({ event, params }) {
       <EventNotes title="Notes" text={event.notes} />
       <EventNotes title="Agency-only notes" text={event.agencyNotes} />
       <EventAttachments event={event} />
+      {!event.shared && <NoticeSection event={event} />}
+      {canEdit && <SavePrompts event={event} hasParticipants={hasParticipants} params={params} />}
     </Screen>
   );
 }

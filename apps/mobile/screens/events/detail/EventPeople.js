@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { BookingTag } from '../../../components/participants/BookingTag';
 import { ParticipantList } from '../../../components/participants/ParticipantList';
 import { ParticipantRow } from '../../../components/participants/ParticipantRow';
+import { ReplyTag } from '../../../components/replies/ReplyTag';
 import { useRecord } from '../../../context/agency';
 import { BookingMenu } from './BookingMenu';
 
@@ -18,7 +19,12 @@ function PersonLinkRow({ event, personId, onChange }) {
       personId={personId}
       entry={entry}
       event={event}
-      right={<BookingTag event={event} personId={personId} />}
+      right={
+        <>
+          <BookingTag event={event} personId={personId} />
+          <ReplyTag event={event} personId={personId} />
+        </>
+      }
       action={
         hasBookingMenu && <BookingMenu event={event} personId={personId} onChange={onChange} />
       }

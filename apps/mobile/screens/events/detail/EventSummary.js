@@ -3,6 +3,7 @@ import { AppText, Icon, Panel, spacing, Tag, TOUCH_TARGET, Touchable } from '@ca
 import { StyleSheet, View } from 'react-native';
 import { EventStatusTag } from '../../../components/EventStatusTag';
 import { useCallTimeText } from '../../../components/participants/useCallTimeText';
+import { PendingTag } from '../../../components/PendingTag';
 import { useAccount, useIsPending, useRecord } from '../../../context/agency';
 import { useLinks } from '../../../lib/links';
 import { useTimeFormat } from '../../../lib/useTimeFormat';
@@ -29,7 +30,7 @@ export function EventSummary({ event }) {
       <View style={styles.tags}>
         {eventType && <Tag label={eventType.name} color={eventType.color} />}
         <EventStatusTag status={status} />
-        {isPending && <Tag label="Waiting to sync" icon="cloud-upload-outline" />}
+        {isPending && <PendingTag />}
       </View>
       <AppText
         selectable

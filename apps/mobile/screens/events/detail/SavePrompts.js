@@ -1,9 +1,9 @@
 import { groupRivalOptions } from '@callboard/core/events';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCan } from '../../../context/agency';
+import { NotifyDialog } from '../../../components/notices/NotifyDialog';
+import { useCan, useRecord } from '../../../context/agency';
 import { useScheduleQuery } from '../../../context/schedule';
-import { NoticePrompt } from './NoticePrompt';
 import { ReleaseRivalsDialog } from './ReleaseRivalsDialog';
 
 /**
@@ -13,7 +13,8 @@ import { ReleaseRivalsDialog } from './ReleaseRivalsDialog';
 export function SavePrompts({ event, hasParticipants, params }) {
   const navigation = useNavigation();
   const can = useCan();
-  const [rivalNotices, setRivalNotices] = useState([]);
+  const [[rivalNotice, ...laterNotices], setRivalNotices] = useState([]);
+  const rivalEvent = useRecord('events', rivalNotice?.eventId);
   const { notify, removedPersonIds, confirmedPersonIds } = params;
   const rivals = useScheduleQuery(
     (index) => groupRivalOptions(index, event, confirmedPersonIds ?? []),
@@ -38,21 +39,22 @@ export function SavePrompts({ event, hasParticipants, params }) {
   }
   if (notify && (hasParticipants || removedPersonIds)) {
     return (
-      <NoticePrompt
+      <NotifyDialog
         key={event.id}
-        eventId={event.id}
+        visible
+        event={event}
         removedPersonIds={removedPersonIds}
         onDismiss={() => navigation.replaceParams({ eventId: event.id })}
       />
     );
   }
-  const [nextNotice, ...laterNotices] = rivalNotices;
-  if (!nextNotice) return null;
+  if (!rivalEvent) return null;
   return (
-    <NoticePrompt
-      key={nextNotice.eventId}
-      eventId={nextNotice.eventId}
-      removedPersonIds={nextNotice.removedPersonIds}
+    <NotifyDialog
+      key={rivalEvent.id}
+      visible
+      event={rivalEvent}
+      removedPersonIds={rivalNotice.removedPersonIds}
       onDismiss={() => setRivalNotices(laterNotices)}
     />
   );

@@ -1,14 +1,16 @@
 import { hasValidTimes, sortParticipantIds } from '@callboard/core/events';
 import { isOnEvent } from '@callboard/core/records';
+import { getAvailability } from '@callboard/core/schedule';
 import { AppButton } from '@callboard/ui';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { AvailabilityTag } from '../../../components/AvailabilityTag';
 import { ParticipantFields } from '../../../components/participants/ParticipantFields';
 import { useIsPersonDeleted } from '../../../components/participants/useIsPersonDeleted';
+import { useScheduleQuery } from '../../../context/schedule';
+import { setFormValues } from '../../../lib/setFormValues';
+import { useScheduleCoverage } from '../../../lib/useScheduleCoverage';
 import { ConflictList } from '../ConflictList';
-import { useScheduleCoverage } from '../useScheduleCoverage';
-import { AvailabilityTag } from './AvailabilityTag';
-import { setFormValues } from './setFormValues';
 import { SlotSeriesDialog } from './SlotSeriesDialog';
 
 /** Returns the unsaved event in the shape that the schedule reads, or null while its times are invalid. */
@@ -21,6 +23,14 @@ function useDraftEvent(control, { id, createdAt }) {
     const draft = { id, createdAt, start, end, allDay, timeZone, status, participants };
     return hasValidTimes(draft) ? draft : null;
   }, [id, createdAt, start, end, allDay, timeZone, status, participants]);
+}
+
+function PersonAvailability({ personId, event, isScheduleComplete }) {
+  const availability = useScheduleQuery(
+    (index) => getAvailability(index, personId, event, event.id),
+    [personId, event],
+  );
+  return <AvailabilityTag availability={availability} isScheduleComplete={isScheduleComplete} />;
 }
 
 /** `initialEvent` holds the event's id and the values that the form opened with. */
@@ -37,7 +47,11 @@ export function EventPeopleFields({ form, initialEvent, talentBooking }) {
 
   const renderAvailability = (personId) =>
     draft && (
-      <AvailabilityTag personId={personId} event={draft} isScheduleComplete={isScheduleComplete} />
+      <PersonAvailability
+        personId={personId}
+        event={draft}
+        isScheduleComplete={isScheduleComplete}
+      />
     );
 
   function applySlots(values) {

@@ -1,34 +1,19 @@
 import { moveStart, rebaseSlots, setAllDay, setTimeZone } from '@callboard/core/events';
-import { createAllDayInterval, getDayRange } from '@callboard/core/time';
-import { fromWallTime, getZoneCity, isAbroad, toWallTime } from '@callboard/core/zones';
-import { DateTimeField, spacing, ToggleChip } from '@callboard/ui';
+import { getZoneCity, isAbroad } from '@callboard/core/zones';
+import { spacing, ToggleChip } from '@callboard/ui';
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { BoundaryField } from '../../../components/BoundaryField';
+import { setFormValues } from '../../../lib/setFormValues';
 import { useTimeFormat } from '../../../lib/useTimeFormat';
-import { setFormValues } from './setFormValues';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
-/** Shows the field `name`, 'start' or 'end', as an inclusive date or as a time in the event's zone. */
-function BoundaryField({ control, name, times, onChange, ...fieldProps }) {
+function FormBoundaryField({ control, name, ...fieldProps }) {
   const { field, fieldState } = useController({ control, name });
-  const { firstDay, lastDay } = getDayRange(times);
-  const valueProps = times.allDay
-    ? {
-        mode: 'date',
-        value: name === 'start' ? firstDay : lastDay,
-        onChange: (dayKey) => onChange(createAllDayInterval(dayKey)[name]),
-      }
-    : {
-        utc: true,
-        value: toWallTime(times[name], times.timeZone),
-        onChange: (wallTime) => onChange(fromWallTime(wallTime, times.timeZone)),
-      };
   const { ref } = field;
-  return (
-    <DateTimeField ref={ref} error={fieldState.error?.message} {...valueProps} {...fieldProps} />
-  );
+  return <BoundaryField ref={ref} name={name} error={fieldState.error?.message} {...fieldProps} />;
 }
 
 export function EventTimeFields({ form }) {
@@ -57,14 +42,14 @@ export function EventTimeFields({ form }) {
 
   return (
     <>
-      <BoundaryField
+      <FormBoundaryField
         control={control}
         name="start"
         label="Start"
         times={times}
         onChange={(nextStart) => setFormValues(form, moveStart(times, nextStart))}
       />
-      <BoundaryField
+      <FormBoundaryField
         control={control}
         name="end"
         label="End"

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TemplateList } from '../../../components/templates/TemplateList';
 import { TemplateRow } from '../../../components/templates/TemplateRow';
-import { setFormValues } from './setFormValues';
+import { setFormValues } from '../../../lib/setFormValues';
 
 /** `context` is the `{ fieldDefs, isPersonDeleted }` of `applyTemplate`. */
 export function TemplateButton({ form, initialValues, context }) {
