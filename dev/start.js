@@ -8,8 +8,13 @@ import { resolveFromRoot } from './stack/paths.js';
 import { assertPortsFree } from './stack/prerequisites.js';
 import { runScript } from './stack/runScript.js';
 import { formatMessage } from './standIns/outbox.js';
+import { watchPasswordResets } from './standIns/passwordResets.js';
 
 const DATA_DIRECTORY = resolveFromRoot('dev/.data');
+
+function printMessage(message) {
+  console.log(formatMessage(message));
+}
 
 await runScript(async (onExit) => {
   const { values: flags } = parseArgs({
@@ -29,10 +34,11 @@ await runScript(async (onExit) => {
       bindHost: flags.lan ? '0.0.0.0' : LOOPBACK_HOST,
       dataDirectory: DATA_DIRECTORY,
       exportOnExit: true,
-      onMessage: (message) => console.log(formatMessage(message)),
+      onMessage: printMessage,
     },
     onExit,
   );
+  watchPasswordResets({ authUrl: addresses.urls.auth, onMessage: printMessage }, onExit);
   const metro = await startMetro({ addresses, isLan: flags.lan }, onExit);
   await Promise.all([seedDemoAgencyOnce(addresses), prebuildWebBundle(addresses.urls.web)]);
 

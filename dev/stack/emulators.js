@@ -50,6 +50,7 @@ export async function startEmulators(
     importDirectory && existsSync(path.join(importDirectory, 'firebase-export-metadata.json'));
   const readyFile = path.join(temporaryDirectory, 'ready');
 
+  console.log('Starting the Firebase emulators...');
   const cli = execa(
     'firebase',
     [
