@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { useScheduleQuery } from '../../context/schedule';
 import { useNow } from '../../lib/useNow';
-import { AgendaList } from './lists/AgendaList';
+import { AgendaList } from '../../components/agenda/AgendaList';
 import { HistoryFooter } from './lists/HistoryFooter';
-import { listStyles } from './lists/listStyles';
+import { listStyles } from '../../components/agenda/listStyles';
 import { useEventSearch } from './lists/useEventSearch';
 import { useHistoryRange } from './lists/useHistoryRange';
-import { usePageLimit } from './lists/usePageLimit';
+import { usePageLimit } from '../../components/agenda/usePageLimit';
 
 const SearchResults = memo(function SearchResults({ query }) {
   const search = useEventSearch();

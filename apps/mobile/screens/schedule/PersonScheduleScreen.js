@@ -6,11 +6,11 @@ import { Screen } from '../../components/Screen';
 import { useLoadedRecord } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
 import { useNow } from '../../lib/useNow';
-import { AgendaList } from './lists/AgendaList';
+import { AgendaList } from '../../components/agenda/AgendaList';
 import { HistoryFooter } from './lists/HistoryFooter';
 import { UpcomingView } from './lists/UpcomingView';
 import { useHistoryRange } from './lists/useHistoryRange';
-import { usePageLimit } from './lists/usePageLimit';
+import { usePageLimit } from '../../components/agenda/usePageLimit';
 import { ScopeNotice } from './ScopeNotice';
 import { useScheduleActions } from './useScheduleActions';
 

@@ -2,7 +2,7 @@ import { AppButton, EmptyState, ItemRow, Panel } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useCan } from '../../../context/agency';
-import { listStyles } from './listStyles';
+import { listStyles } from '../../../components/agenda/listStyles';
 
 const NEXT_STEPS = [
   {

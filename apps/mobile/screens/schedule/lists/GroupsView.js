@@ -9,7 +9,7 @@ import { useScheduleQuery } from '../../../context/schedule';
 import { useToday } from '../../../lib/useNow';
 import { RadioChips } from '../RadioChips';
 import { GroupHeading } from './GroupHeading';
-import { listStyles, NO_SCROLL_ANCHOR } from './listStyles';
+import { listStyles, NO_SCROLL_ANCHOR } from '../../../components/agenda/listStyles';
 import { NoEvents } from './NoEvents';
 import { RECENT_DAY_COUNT } from './useHistoryRange';
 

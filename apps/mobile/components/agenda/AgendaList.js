@@ -3,8 +3,8 @@ import { SectionHeading } from '@callboard/ui';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
-import { EventCard } from '../../../components/EventCard';
-import { useToday } from '../../../lib/useNow';
+import { EventCard } from '../EventCard';
+import { useToday } from '../../lib/useNow';
 import { listStyles, NO_SCROLL_ANCHOR } from './listStyles';
 
 const getRowKey = (row) => row.key;
@@ -27,7 +27,7 @@ const DayHeading = memo(function DayHeading({ dayKey, isPast }) {
 });
 
 /** `days` is `[{dayKey, eventIds, isPast?}]`. A new `resetKey` scrolls back to the top. */
-export function AgendaList({ days, personId, resetKey, emptyState, footer, onEndReached }) {
+export function AgendaList({ days, personId, resetKey, header, emptyState, footer, onEndReached }) {
   const listRef = useRef(null);
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -55,6 +55,7 @@ export function AgendaList({ days, personId, resetKey, emptyState, footer, onEnd
       getItemType={getRowType}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
