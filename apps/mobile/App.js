@@ -2,6 +2,7 @@ import { assertAdapters } from '@callboard/core/services';
 import { AppRoot } from './AppRoot';
 import { createAuthClient } from './firebase/createAuthClient';
 import { createFunctionCaller } from './firebase/createFunctionCaller';
+import { createPushSettings } from './firebase/createPushSettings';
 import { createFirebaseTransport } from './firebase/transport';
 import { createApi } from './lib/api/createApi';
 
@@ -9,10 +10,10 @@ import { createApi } from './lib/api/createApi';
 export function createApp({ firebase, push = null, media = null }) {
   assertAdapters('device', { push, media });
   const services = {
-    firebase,
     authClient: createAuthClient(firebase.auth),
     api: createApi(createFunctionCaller(firebase.functions)),
     createTransport: (identity) => createFirebaseTransport(firebase, identity),
+    createPushSettings: (identity) => createPushSettings(firebase.firestore, identity),
     push,
     media,
   };

@@ -1,11 +1,13 @@
 import { formatCount } from '@callboard/core/text';
 import { useConfirm } from '@callboard/ui';
 import { useAuth } from '../context/auth';
+import { usePush } from '../context/push';
 import { useUnsentCount } from './useUnsentCount';
 
 /** Returns a member's sign-out, which asks first if it would discard unsent edits or photos. */
 export function useSignOut() {
   const { signOut } = useAuth();
+  const { unregisterDevice } = usePush();
   const confirm = useConfirm();
   const unsentCount = useUnsentCount();
 
@@ -21,6 +23,7 @@ export function useSignOut() {
         danger: true,
       }));
     if (!isConfirmed) return;
+    await unregisterDevice();
     signOut();
   };
 }

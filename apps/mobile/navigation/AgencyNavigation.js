@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAccount } from '../context/agency';
-import { RefusalAnnouncer } from '../screens/sync/RefusalAnnouncer';
+import { BackgroundListeners } from './BackgroundListeners';
 import { buildLinkingConfig } from './buildLinkingConfig';
 import { createPaneNavigator } from './PaneNavigator';
 import { renderScreenLayout, renderScreens } from './renderScreens';
@@ -12,21 +11,15 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const Stack = createPaneNavigator();
 
-/** Reacts to what happens outside any one screen. */
-function BackgroundListeners() {
-  const navigation = useNavigation();
-  const openSync = useCallback(() => navigation.navigate('Sync'), [navigation]);
-  return <RefusalAnnouncer onReview={openSync} />;
-}
-
 export function AgencyNavigation() {
   const account = useAccount();
+  const [isReady, setIsReady] = useState(false);
   const routes = useMemo(() => splitRoutes(getTabNames(account)), [account]);
   const linkingConfig = useMemo(() => buildLinkingConfig(routes), [routes]);
   const renderTabs = useCallback(() => <TabNavigator routes={routes.tabRoutes} />, [routes]);
 
   return (
-    <ThemedNavigationContainer linkingConfig={linkingConfig}>
+    <ThemedNavigationContainer linkingConfig={linkingConfig} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         initialTabName={routes.tabRoutes[0].name}
         screenLayout={renderScreenLayout}
@@ -35,7 +28,7 @@ export function AgencyNavigation() {
         <Stack.Screen name={TABS_ROUTE}>{renderTabs}</Stack.Screen>
         {renderScreens(Stack, routes.stackRoutes)}
       </Stack.Navigator>
-      <BackgroundListeners />
+      {isReady && <BackgroundListeners />}
     </ThemedNavigationContainer>
   );
 }

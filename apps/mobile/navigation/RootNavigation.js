@@ -2,6 +2,7 @@ import { LoadingState } from '@callboard/ui';
 import { Screen } from '../components/Screen';
 import { AgencyProvider, useAccount, useSyncStatus } from '../context/agency';
 import { useAuth } from '../context/auth';
+import { PushProvider } from '../context/push';
 import { ScheduleProvider } from '../context/schedule';
 import { UploadProvider } from '../context/uploads';
 import { DisabledScreen } from '../screens/auth/DisabledScreen';
@@ -44,7 +45,9 @@ export function RootNavigation() {
     <AgencyProvider userId={user.id} agencyId={user.agencyId}>
       <ScheduleProvider>
         <UploadProvider userId={user.id} agencyId={user.agencyId}>
-          <MemberNavigation />
+          <PushProvider userId={user.id} agencyId={user.agencyId}>
+            <MemberNavigation />
+          </PushProvider>
         </UploadProvider>
       </ScheduleProvider>
     </AgencyProvider>

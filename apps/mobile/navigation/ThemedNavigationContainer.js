@@ -9,7 +9,7 @@ const DOCUMENT_TITLE = {
 };
 
 /** Without a `linkingConfig`, the navigator neither reads nor changes the address. */
-export function ThemedNavigationContainer({ linkingConfig, children }) {
+export function ThemedNavigationContainer({ linkingConfig, onReady, children }) {
   const { dark, colors } = useAppTheme();
   const theme = useMemo(
     () => ({
@@ -25,7 +25,12 @@ export function ThemedNavigationContainer({ linkingConfig, children }) {
   );
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={onReady}
+    >
       {/* Dialogs render here, so that they can read the providers above the navigator. */}
       <Portal.Host>{children}</Portal.Host>
     </NavigationContainer>

@@ -34,6 +34,12 @@ export async function renderApp({
 } = {}) {
   const user = account && { id: account.id, email: account.email, agencyId: account.agencyId };
   const network = createMemoryNetwork();
+  const pushSettings = {
+    addToken: jest.fn(async () => {}),
+    removeToken: jest.fn(async () => {}),
+    setEnabled: jest.fn(async () => {}),
+    watchEnabled: () => () => {},
+  };
   const services = {
     authClient: createMemoryAuthClient(user),
     api: createApi(async (name, input) => {
@@ -41,6 +47,7 @@ export async function renderApp({
       return functions[name](input);
     }),
     createTransport: (identity) => createMemoryTransport(server, identity, network),
+    createPushSettings: () => pushSettings,
     push: null,
     media: null,
     ...serviceOverrides,
@@ -51,5 +58,5 @@ export async function renderApp({
   render(<AppRoot services={services} />);
   await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
   await act(async () => {});
-  return { server, network, services };
+  return { server, network, services, pushSettings };
 }

@@ -1,14 +1,13 @@
 import { wipeLocalData } from '../../context/agency';
 import { wipeDeviceMedia } from '../media/wipeDeviceMedia';
+import { stopNotifications } from '../push/systemNotifications';
+
+const logFailure = (error) => console.warn('Sign-out clean-up failed', error);
 
 /** With `keepQueue`, unsent edits and photos stay for the same user's next sign-in. Never rejects. */
 export async function wipeAccountData({ userId, keepQueue }) {
-  try {
-    await Promise.all([
-      wipeLocalData(userId, { keepQueue }),
-      !keepQueue && wipeDeviceMedia(userId),
-    ]);
-  } catch (error) {
-    console.warn(`Failed to wipe the local data of user ${userId}`, error);
-  }
+  // Not awaited: invalidating the token needs a connection.
+  stopNotifications().catch(logFailure);
+  await wipeLocalData(userId, { keepQueue }).catch(logFailure);
+  if (!keepQueue) await wipeDeviceMedia(userId).catch(logFailure);
 }

@@ -1,6 +1,7 @@
 import { AppText, ItemRow, Panel, SectionHeading, SwitchRow } from '@callboard/ui';
 import Constants from 'expo-constants';
 import { StyleSheet } from 'react-native';
+import { NotificationSwitch } from '../../components/notices/NotificationSwitch';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { Screen } from '../../components/Screen';
 import { useAccount, useAgency } from '../../context/agency';
@@ -53,6 +54,7 @@ export function SettingsScreen({ navigation }) {
       <SectionHeading title="You" />
       <Panel divided>
         {renderLinks('personal')}
+        <NotificationSwitch />
         <SwitchRow
           label="Feet and inches"
           description="For sizes on this device"
