@@ -2,16 +2,14 @@ import isEqual from 'fast-deep-equal';
 import { getOrInsert } from './support/collections.js';
 import { createEmitter, createKeyedEmitter } from './support/emitter.js';
 
-/** A full record wins over its shared copy, and otherwise the later revision wins. */
-function isPreferred(candidate, current) {
-  if (!current) return true;
-  if (Boolean(candidate.shared) !== Boolean(current.shared)) return !candidate.shared;
-  return candidate.revision > current.revision;
+function pickLaterRevision(current, candidate) {
+  return !current || candidate.revision > current.revision ? candidate : current;
 }
 
 function createTable() {
   return {
     partitions: new Set(),
+    minimumCopyRevisions: new Map(),
     records: new Map(),
     lists: new Map(),
     version: 0,
@@ -28,13 +26,20 @@ export function createRecordStore(applyOverlay) {
   const tables = new Map();
   const getTable = (collection) => getOrInsert(tables, collection, createTable);
 
+  /** A full record wins over its shared copy. The copy replaces it only once it has caught up. */
   function getServerRecord(collection, id) {
-    let record;
-    for (const partition of getTable(collection).partitions) {
+    const { partitions, minimumCopyRevisions } = getTable(collection);
+    let fullRecord;
+    let sharedCopy;
+    for (const partition of partitions) {
       const candidate = partition.get(id);
-      if (candidate && isPreferred(candidate, record)) record = candidate;
+      if (candidate?.shared) sharedCopy = pickLaterRevision(sharedCopy, candidate);
+      else if (candidate) fullRecord = pickLaterRevision(fullRecord, candidate);
     }
-    return record;
+    if (!sharedCopy) return fullRecord;
+    if (fullRecord) minimumCopyRevisions.set(id, fullRecord.revision);
+    const isCopyStale = sharedCopy.revision < (minimumCopyRevisions.get(id) ?? 0);
+    return fullRecord ?? (isCopyStale ? undefined : sharedCopy);
   }
 
   /** Recomputes the records with `ids`, and notifies the subscribers of those that changed. */

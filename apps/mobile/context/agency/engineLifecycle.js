@@ -17,7 +17,7 @@ export function runEngine(engine, userId) {
     engine.setHasNetwork(isConnected !== false),
   );
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') engine.reconnect();
+    if (appState === 'active') engine.actions.reconnect();
   });
   return () => {
     removeNetworkListener();

@@ -48,7 +48,9 @@ export function getEntryAction({ operation: { kind, collection } }) {
 /** Returns an update's patch, or a create's values in the same form. */
 function listChanges({ patch, values = {} }) {
   if (patch) return patch;
-  return Object.entries(values).flatMap(([field, value]) => {
+  const { name, fullName, title, typeId, start } = values;
+  const orderedValues = { name, fullName, title, typeId, start, ...values };
+  return Object.entries(orderedValues).flatMap(([field, value]) => {
     if (!MAP_FIELDS.includes(field)) return isBlank(value) ? [] : { path: [field], value };
     return Object.entries(value).map(([key, entry]) => ({ path: [field, key], value: entry }));
   });
