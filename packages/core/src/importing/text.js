@@ -1,10 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import isUtf8 from 'isutf8';
 
-// Control characters, zero-width spaces, and the direction marks that iOS puts around phone numbers.
 // eslint-disable-next-line no-control-regex
-const INVISIBLE_CHARACTERS =
-  /[\0-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const CONTROL_CODES = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f]/g;
+// Zero-width spaces, and the direction marks that iOS puts around phone numbers.
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const MAX_QUOTED_LENGTH = 40;
 
@@ -16,6 +16,7 @@ export function decodeText(bytes, legacyEncoding = 'windows-1252') {
 export function cleanText(text) {
   if (PRINTABLE_ASCII.test(text)) return text.trim();
   return text
+    .replace(CONTROL_CODES, '')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/\r\n?|[\v\f]/g, '\n')
     .replace(/[\u00a0\u202f]/g, ' ')

@@ -1,5 +1,5 @@
 import { formatCount } from '@callboard/core/text';
-import { AppButton, Callout, LoadingState, TabStrip } from '@callboard/ui';
+import { AppButton, LoadingState, TabStrip } from '@callboard/ui';
 import { useState } from 'react';
 import { useEventTypes } from '../../../components/eventTypes/useEventTypes';
 import { Screen } from '../../../components/Screen';
@@ -45,12 +45,6 @@ export function ImportReview({ file, onChooseFile }) {
     useImportPreview(file, choices);
   useLeaveGuard(Object.keys(choices.targets).length > 0 && !isImporting && !result);
 
-  function confirmImport() {
-    // A failure is shown on this tab.
-    setTab('summary');
-    startImport();
-  }
-
   if (result) {
     return (
       <Screen title="Import">
@@ -77,17 +71,15 @@ export function ImportReview({ file, onChooseFile }) {
   return (
     <Screen
       title="Import"
+      error={
+        importError && `${importError.message.replace(/\.$/, '')}. Import again to add the rest.`
+      }
       scroll={tab === 'summary'}
       subheader={<TabStrip label="Preview" tabs={TABS} value={tab} onChange={setTab} />}
-      footer={<ImportButton preview={preview} isCurrent={isCurrent} onPress={confirmImport} />}
+      footer={<ImportButton preview={preview} isCurrent={isCurrent} onPress={startImport} />}
     >
       {tab === 'summary' ? (
         <>
-          {importError && (
-            <Callout tone="error" title={importError.message}>
-              The import stopped. Import again to add the rest; nothing is added twice.
-            </Callout>
-          )}
           <FileCard file={file} preview={preview} onOpenList={setTab} onChooseFile={onChooseFile} />
           <ImportChoices preview={preview} choices={choices} onChange={setChoices} />
         </>

@@ -5,6 +5,7 @@ import { EVENT_STATUSES, participantSchema } from '../../records/index.js';
 import { collapseWhitespace } from '../../text/index.js';
 import { appendValue } from '../multimap.js';
 import { cleanText } from '../text.js';
+import { unfoldLines } from './unfoldLines.js';
 import { InvalidEventError } from './InvalidEventError.js';
 import { convertToDate, getDurationBetween, parseDuration, parseTime } from './times.js';
 
@@ -30,7 +31,7 @@ const detailsSchema = z.object({
 
 /** Returns `listProperties(name)`, which gives `{ parameters, values }` for each line with that name. */
 function indexProperties(eventText) {
-  const repairedText = eventText.replace(UNQUOTED_ZONE_ID, ';TZID="$1":');
+  const repairedText = unfoldLines(eventText).replace(UNQUOTED_ZONE_ID, ';TZID="$1":');
   const [, properties] = ICAL.parse(repairedText);
   const propertiesByName = new Map();
   for (const [name, parameters, , ...values] of properties) {
@@ -64,7 +65,7 @@ function readTiming(listProperties, getZone) {
 
   const start = normalizeTime(statedStart);
   const [end] = listEventTimes('dtend');
-  const durationText = listProperties('duration')[0]?.values[0].trim() ?? 'PT0S';
+  const durationText = listProperties('duration')[0]?.values[0] ?? 'PT0S';
   const duration = end ? getDurationBetween(start, end) : parseDuration(durationText);
 
   function readExtraOccurrence(property, value) {

@@ -4,7 +4,7 @@ import { InvalidEventError } from './InvalidEventError.js';
 import { UTC_ZONE } from './zones.js';
 
 // ical.js turns a date that lacks VALUE=DATE into "2025-06-10T::".
-const JCAL_TIME = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d:\d\d)(Z?)|T\s*::)?$/;
+const JCAL_TIME = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d:\d\d)(Z?)|T::)?$/;
 
 export function createTime(wallTime, zone, isDate) {
   return { wallTime, zone, isDate, instant: zone.toInstant(wallTime) };

@@ -6,6 +6,7 @@ import { fromWallTime, getZoneCity, isTimeZone } from '../../zones/index.js';
 import { splitComponents } from '../components.js';
 import { quoteText } from '../text.js';
 import { InvalidEventError } from './InvalidEventError.js';
+import { unfoldLines } from './unfoldLines.js';
 
 // A zone is `{ name, toInstant(wallTime) }`. `name` is the IANA name, or null.
 
@@ -73,7 +74,7 @@ export function createZoneResolver(calendarText) {
     if (name) return /^(Etc\/)?(UTC|GMT)$/.test(name) ? UTC_ZONE : createNamedZone(name);
     definitions ??= [...splitComponents(calendarText, 'VTIMEZONE')]
       .filter(Boolean)
-      .map((text) => ICAL.Component.fromString(text));
+      .map((text) => ICAL.Component.fromString(unfoldLines(text)));
     const definition = definitions.find(
       (component) => component.getFirstPropertyValue('tzid') === tzid,
     );

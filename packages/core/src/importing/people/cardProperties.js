@@ -46,16 +46,14 @@ function parseProperty(line) {
     types.push(...(typeList ?? bareType).toLowerCase().replaceAll('"', '').split(','));
     return '';
   });
-  const [name, parameters, , ...values] = ICAL.parse.property(
-    plainHead + line.slice(head.length),
-    VCARD_DESIGN,
-  );
+  // ical.js misses a separator after an escaped backslash, so NUL stands in for those meanwhile.
+  const body = line.slice(head.length).replaceAll('\0', '').replaceAll('\\\\', '\0');
+  const [name, parameters, , ...values] = ICAL.parse.property(plainHead + body, VCARD_DESIGN);
   const isQuotedPrintable = QUOTED_PRINTABLE_LINE.test(head);
-  const parts = values
-    .flat()
-    .map((part) =>
-      cleanText(isQuotedPrintable ? decodeQuotedPrintable(part, parameters.charset) : part),
-    );
+  const parts = values.flat().map((value) => {
+    const part = value.replaceAll('\0', '\\');
+    return cleanText(isQuotedPrintable ? decodeQuotedPrintable(part, parameters.charset) : part);
+  });
   return { name, parameters, types, parts };
 }
 

@@ -4,6 +4,8 @@ import { EXPONENT_NOTATION, normalizeNumberText } from './numberText.js';
 import { inferCustomFormat, parseCustomCell } from './parseCustomCell.js';
 import { inferSizeFormat, parseMeasurementsCell, parseSizeCell } from './parseSizeCell.js';
 
+// A full list of tags is the longest valid cell.
+const MAX_PARSED_LENGTH = 2 * LIMITS.tagCount * LIMITS.labelLength;
 const PLACEHOLDER = /^(n\/?a|none|null|tb[acd]|[-–—?]+)$/i;
 const KIND_PATTERNS = Object.entries({
   talent: /^(talents?|models?|modell?[aeio]s?|mannequins?|artists?|actors?|actress|new faces?)$/,
@@ -17,7 +19,7 @@ const TAG_TOKEN = /\s*"((?:[^"]|"")*)"\s*(?=[,;|\n]|$)|((?:(?!:::)[^,;|\n])+)(?:
 const SYSTEM_GROUP = /^(\* )?(my ?contacts|starred( in android)?)$/i;
 
 export function parseKind(text) {
-  const word = foldText(text);
+  const word = foldText(text).replace(/\.$/, '');
   return KIND_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
 }
 
@@ -75,7 +77,7 @@ const PARSERS_BY_TARGET = {
 
 function parseText({ target, fieldDef }, text, format, isNumeric) {
   if (fieldDef) return parseCustomCell(fieldDef, text, format, isNumeric);
-  if (text.length > LIMITS.notesLength) return { error: 'is too long' };
+  if (text.length > MAX_PARSED_LENGTH) return { error: 'is too long' };
   return NUMERIC_SIZE_KEYS.includes(target)
     ? parseSizeCell(target, normalizeNumberText(text), format, isNumeric)
     : PARSERS_BY_TARGET[target](text, format);

@@ -3,7 +3,7 @@ import { matchBuiltInHeading } from '../people/headings.js';
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
 // An e-mail address, or a phone number, date or size.
-const DATA_CELL = /\S@\S+\.\S|^[+(]?\d[\d\s().,/-]{2,}$/;
+const DATA_CELL = /\S@[^\s@]+\.\S|^[+(]?\d[\d\s().,/-]{2,}$/;
 const UNIT_CELL =
   /^[([]?(cm|mm|m|in|inch(es)?|ft|ft\/in|eu|uk|us|kg|lbs?|%|-)[)\]]?$|^[([].*[)\]]$/i;
 
