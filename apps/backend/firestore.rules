@@ -31,35 +31,33 @@ service cloud.firestore {
       return data.personId == getAccount().personId;
     }
 
-    function matchesGrant(grant, area, action, scopes) {
-      return grant.area == area && action in grant.actions && grant.scope in scopes;
-    }
-
-    // Rules cannot loop. An account stores at most ten grants, one for each area and scope.
-    function hasGrant(area, action, scopes) {
+    // Returns 'all', 'own' or null. Rules cannot loop, but normalizeGrants stores at most ten
+    // grants and lists each action of an area once.
+    function getScope(area, action) {
       let account = getAccount();
       let grants = account.grants;
       let count = grants.size();
-      return account.role == 'admin'
-        || (count > 0 && matchesGrant(grants[0], area, action, scopes))
-        || (count > 1 && matchesGrant(grants[1], area, action, scopes))
-        || (count > 2 && matchesGrant(grants[2], area, action, scopes))
-        || (count > 3 && matchesGrant(grants[3], area, action, scopes))
-        || (count > 4 && matchesGrant(grants[4], area, action, scopes))
-        || (count > 5 && matchesGrant(grants[5], area, action, scopes))
-        || (count > 6 && matchesGrant(grants[6], area, action, scopes))
-        || (count > 7 && matchesGrant(grants[7], area, action, scopes))
-        || (count > 8 && matchesGrant(grants[8], area, action, scopes))
-        || (count > 9 && matchesGrant(grants[9], area, action, scopes));
+      return account.role == 'admin' ? 'all'
+        : count > 0 && grants[0].area == area && action in grants[0].actions ? grants[0].scope
+        : count > 1 && grants[1].area == area && action in grants[1].actions ? grants[1].scope
+        : count > 2 && grants[2].area == area && action in grants[2].actions ? grants[2].scope
+        : count > 3 && grants[3].area == area && action in grants[3].actions ? grants[3].scope
+        : count > 4 && grants[4].area == area && action in grants[4].actions ? grants[4].scope
+        : count > 5 && grants[5].area == area && action in grants[5].actions ? grants[5].scope
+        : count > 6 && grants[6].area == area && action in grants[6].actions ? grants[6].scope
+        : count > 7 && grants[7].area == area && action in grants[7].actions ? grants[7].scope
+        : count > 8 && grants[8].area == area && action in grants[8].actions ? grants[8].scope
+        : count > 9 && grants[9].area == area && action in grants[9].actions ? grants[9].scope
+        : null;
     }
 
     function hasAnyScope(area, action) {
-      return hasGrant(area, action, ['own', 'all']);
+      return getScope(area, action) != null;
     }
 
     function isInScope(area, action, data, ownerField) {
-      return hasGrant(area, action, ['all'])
-        || (data[ownerField] == request.auth.uid && hasGrant(area, action, ['own']));
+      let scope = getScope(area, action);
+      return scope == 'all' || (scope == 'own' && data[ownerField] == request.auth.uid);
     }
 
     function canView(area, ownerField) {
@@ -119,8 +117,10 @@ service cloud.firestore {
       return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
     }
 
+    // The schemas count code points. size() counts UTF-16 units, of which an emoji has two.
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength;
+      return value is string
+        && (value.size() <= maxLength || value.replace('(?s).', '_').size() <= maxLength);
     }
 
     function isRequiredText(value, maxLength) {
@@ -262,7 +262,7 @@ service cloud.firestore {
       }
 
       function isEmail(value) {
-        return value.size() <= 254 && value.matches('[^\\s@]+@[^\\s@.]+([.][^\\s@.]+)+');
+        return isText(value, 254) && value.matches('[^\\s@]+@[^\\s@.]+([.][^\\s@.]+)+');
       }
 
       function isValidPerson(data) {
@@ -333,15 +333,12 @@ service cloud.firestore {
       allow update: if isOwnDeleteOrRestore() && hasAnyScope('templates', 'delete');
     }
 
+    // The number of definitions is limited, so only the Function creates or restores one.
     match /fieldDefs/{fieldId} {
-      function getEditableFields() {
-        return ['name', 'options', 'order', 'visibleToTalent'];
-      }
-
       // A talent with scope `own` holds only shared copies, unless they may create records.
       function holdsFullRecords(area) {
         return getAccount().role == 'talent'
-          ? hasAnyScope(area, 'create') || hasGrant(area, 'view', ['all'])
+          ? hasAnyScope(area, 'create') || getScope(area, 'view') == 'all'
           : hasAnyScope(area, 'view');
       }
 
@@ -353,9 +350,7 @@ service cloud.firestore {
       }
 
       function isValidFieldDef(data) {
-        return data.target in ['event', 'person']
-          && isRequiredText(data.name, 60)
-          && data.type in ['text', 'number', 'date', 'select', 'bool']
+        return isRequiredText(data.name, 60)
           && isList(data.options, 200)
           && (data.type != 'select' || data.options.size() > 0)
           && data.order is number
@@ -363,13 +358,12 @@ service cloud.firestore {
       }
 
       allow read: if isActiveMember() && (needsFieldDef(resource.data) || canView('fields', 'createdBy'));
-      allow create: if isOwnCreate(fieldId, getEditableFields().concat(['target', 'type']))
-        && hasAnyScope('fields', 'create')
-        && isValidFieldDef(request.resource.data);
-      allow update: if isOwnEdit(getEditableFields())
+      allow update: if isOwnEdit(['name', 'options', 'order', 'visibleToTalent'])
         && hasAnyScope('fields', 'edit')
         && isValidFieldDef(request.resource.data);
-      allow update: if isOwnDeleteOrRestore() && hasAnyScope('fields', 'delete');
+      allow update: if isOwnDeleteOrRestore()
+        && request.resource.data.deleted
+        && hasAnyScope('fields', 'delete');
     }
 
     match /bookOuts/{bookOutId} {

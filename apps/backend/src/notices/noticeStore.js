@@ -23,9 +23,9 @@ function getLockRef({ id, event }) {
 }
 
 function writeUpdates(transaction, { id: noticeId, event, message, recipients, sentAt }) {
-  for (const { personId } of recipients.filter(({ isActive }) => isActive)) {
+  for (const { personId, title } of recipients.filter(({ isActive }) => isActive)) {
     const id = `${noticeId}_${personId}`;
-    const update = { id, personId, eventId: event.id, title: event.title, message, sentAt };
+    const update = { id, personId, eventId: event.id, title, message, sentAt };
     transaction.set(getRecordRef(event.agencyId, 'updates', id), encodeDocument(update));
   }
 }

@@ -20,7 +20,7 @@ function getSkipReason(account, pushSettings, pushTokens) {
   return pushTokens.length === 0 ? 'no_device' : null;
 }
 
-/** Lists `{ personId, isActive, pushTokens, skipReason }` for everyone whom a notice addresses. */
+/** Lists `{ personId, title, isActive, pushTokens, skipReason }` for everyone whom a notice addresses. */
 export async function readRecipients(event, selection) {
   const { agencyId } = event;
   const peopleById = await readRecordsById(
@@ -43,6 +43,7 @@ export async function readRecipients(event, selection) {
     const { account, pushSettings } = linksByPersonId.get(personId) ?? {};
     const pushTokens = pushSettings?.pushTokens?.filter(isString) ?? [];
     const skipReason = getSkipReason(account, pushSettings, pushTokens);
-    return { personId, isActive: account?.state === 'active', pushTokens, skipReason };
+    const title = isOnEvent(event, personId) ? event.title : `Taken off: ${event.title}`;
+    return { personId, title, isActive: account?.state === 'active', pushTokens, skipReason };
   });
 }

@@ -18,7 +18,7 @@ async function sendPush(push, { event, message }, recipient) {
     return buildLogEntry({ personId: recipient.personId }, 'not_configured');
   }
   if (recipient.skipReason) return buildLogEntry(recipient);
-  const status = await attemptSend(push, recipient.pushTokens, event.title, message, {
+  const status = await attemptSend(push, recipient.pushTokens, recipient.title, message, {
     eventId: event.id,
   });
   return buildLogEntry(recipient, status);
