@@ -1,4 +1,5 @@
 import { expect, getLocalTime, signIn, test } from './support/index.js';
+import { getButton, selectMenuItem } from './support/locators.js';
 
 async function seedBookedTalent(agency, dayOffsets) {
   const talent = await agency.addPerson({ fullName: 'Amara Okafor' });
@@ -22,13 +23,7 @@ async function openTalent(page, agency) {
   await page.getByRole('button', { name: /^Amara Okafor/ }).click();
 }
 
-async function chooseMenuItem(page, name) {
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('menuitem', { name }).click();
-}
-
-const confirmDialog = (page, name) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+const confirmDialog = (page, name) => getButton(page.getByRole('dialog'), name).click();
 
 test('Acceptance 12: deleting a person states their 3 events and takes them off each', async ({
   page,
@@ -37,7 +32,7 @@ test('Acceptance 12: deleting a person states their 3 events and takes them off 
   const { events } = await seedBookedTalent(agency, [1, 2, 3]);
   await openTalent(page, agency);
 
-  await chooseMenuItem(page, 'Delete');
+  await selectMenuItem(page, 'More actions', 'Delete');
   await expect(page.getByRole('dialog')).toContainText('removed from 3 events');
   await confirmDialog(page, 'Delete');
 
@@ -57,7 +52,7 @@ test('Deletion: the count includes events older than the offline copy', async ({
 }) => {
   await seedBookedTalent(agency, [1, -400]);
   await openTalent(page, agency);
-  await chooseMenuItem(page, 'Delete');
+  await selectMenuItem(page, 'More actions', 'Delete');
   await expect(page.getByRole('dialog')).toContainText('removed from 2 events');
 });
 
@@ -70,7 +65,7 @@ test('Deletion: offline, the count is a lower bound and Undo works', async ({
   await openTalent(page, agency);
   await context.setOffline(true);
 
-  await chooseMenuItem(page, 'Delete');
+  await selectMenuItem(page, 'More actions', 'Delete');
   await expect(page.getByRole('dialog')).toContainText('at least 1 event');
   await confirmDialog(page, 'Delete');
   await page.getByRole('button', { name: 'Undo' }).click();
@@ -103,7 +98,7 @@ test('Deletion: an admin erases a person at once', async ({ page, agency }) => {
   const { talent } = await seedBookedTalent(agency, [1]);
   await openTalent(page, agency);
 
-  await chooseMenuItem(page, 'Erase for good');
+  await selectMenuItem(page, 'More actions', 'Erase for good');
   await confirmDialog(page, 'Erase');
 
   await expect(page.getByText('Amara Okafor erased')).toBeVisible();

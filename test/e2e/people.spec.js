@@ -1,7 +1,5 @@
 import { expect, signIn, test } from './support/index.js';
-
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton, getField } from './support/locators.js';
 
 test('People: a talent is added with sizes as typed, after correcting the errors', async ({
   page,

@@ -1,8 +1,8 @@
 import { addresses, expect, signIn, test } from './support/index.js';
+import { getButton } from './support/locators.js';
 
 const MEDIA_URL_PATTERN = '**/media/**';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getImageWidth = (locator) =>
   locator
     .locator('img')

@@ -1,6 +1,5 @@
 import { getOrderedMediaKeys, getValuesWithoutMedia } from '@callboard/core/media';
 import { getCoverPhotoKey } from '@callboard/core/people';
-import { getThumbnailKey } from '@callboard/core/records';
 import {
   AppButton,
   AppText,
@@ -12,36 +11,15 @@ import {
   Tag,
   useConfirm,
 } from '@callboard/ui';
-import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
+import { Gallery } from 'react-native-zoom-toolkit';
 import { useActions } from '../../context/agency';
-import { useMediaUrl } from '../../lib/media/useMediaUrl';
 import { useTask } from '../../lib/useTask';
 import { MEDIA_LABELS } from './mediaLabels';
-
-function PhotoPage({ mediaKey }) {
-  const window = useWindowDimensions();
-  const [aspectRatio, setAspectRatio] = useState(window.width / window.height);
-  const thumbnailKey = getThumbnailKey(mediaKey);
-  const uri = useMediaUrl(mediaKey);
-  const thumbnailUri = useMediaUrl(thumbnailKey);
-  return (
-    <Image
-      source={uri && { uri, cacheKey: mediaKey }}
-      placeholder={thumbnailUri && { uri: thumbnailUri, cacheKey: thumbnailKey }}
-      contentFit="contain"
-      placeholderContentFit="contain"
-      accessibilityLabel=""
-      draggable={false}
-      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-      style={fitContainer(aspectRatio, window)}
-    />
-  );
-}
+import { PhotoPage } from './PhotoPage';
 
 const renderPage = (mediaKey) => <PhotoPage mediaKey={mediaKey} />;
 

@@ -2,8 +2,8 @@ import { AppDialog, Callout, useSnackbar } from '@callboard/ui';
 import { useActions, useIsOnline } from '../../context/agency';
 import { useServices } from '../../context/services';
 import { useUploadQueue } from '../../context/uploads';
-import { OFFLINE_MESSAGE } from '../../lib/api/ServiceError';
 import { useTask } from '../../lib/useTask';
+import { ConnectionNotice } from '../ConnectionNotice';
 
 export function ErasePersonDialog({ person, onErased, onDismiss }) {
   const { api } = useServices();
@@ -39,11 +39,7 @@ export function ErasePersonDialog({ person, onErased, onDismiss }) {
         },
       ]}
     >
-      {!isOnline && (
-        <Callout tone="warning" icon="cloud-off-outline">
-          {OFFLINE_MESSAGE}
-        </Callout>
-      )}
+      <ConnectionNotice />
       {isOnline && erasure.error ? <Callout tone="error">{erasure.error.message}</Callout> : null}
     </AppDialog>
   );

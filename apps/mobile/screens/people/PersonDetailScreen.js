@@ -1,5 +1,6 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
 import { AppText, IconAction, Panel, SectionHeading } from '@callboard/ui';
+import { BookOutSection } from '../../components/bookOuts/BookOutSection';
 import { CustomFieldValues } from '../../components/customFields/CustomFieldValues';
 import { ContactSection } from '../../components/person/ContactSection';
 import { PersonHeaderCard } from '../../components/person/PersonHeaderCard';
@@ -14,6 +15,7 @@ import { UpcomingSection } from './detail/UpcomingSection';
 
 function PersonDetail({ person, navigation }) {
   const canEdit = useCan()('edit', 'people', person);
+  const isTalent = person.kind === 'talent';
   const editPerson = () => navigation.navigate('PersonForm', { personId: person.id });
 
   return (
@@ -30,9 +32,10 @@ function PersonDetail({ person, navigation }) {
         <QuickActions person={person} />
       </PersonHeaderCard>
       <SizesSection person={person} />
-      {person.kind === 'talent' && <PhotosSection person={person} />}
+      {isTalent ? <PhotosSection person={person} /> : <ContactSection person={person} />}
       <UpcomingSection person={person} />
-      <ContactSection person={person} />
+      <BookOutSection person={person} />
+      {isTalent && <ContactSection person={person} />}
       <CustomFieldValues target="person" values={person.custom} />
       {person.notes ? (
         <>
@@ -42,7 +45,7 @@ function PersonDetail({ person, navigation }) {
           </Panel>
         </>
       ) : null}
-      {person.kind !== 'talent' && <PhotosSection person={person} />}
+      {!isTalent && <PhotosSection person={person} />}
     </Screen>
   );
 }

@@ -30,10 +30,6 @@ export const DeletedRecordRow = memo(function DeletedRecordRow({ collection, rec
   const { icon, name, description } = SUMMARIZERS[collection](record);
   const remainingText =
     remainingDays > 0 ? `${formatCount(remainingDays, 'day')} left` : 'Last day';
-  const restoredMessage =
-    record.accountState === 'disabled'
-      ? `${name} restored. Enable their account again in Users.`
-      : `${name} restored`;
 
   return (
     <Panel divided style={styles.card}>
@@ -57,7 +53,7 @@ export const DeletedRecordRow = memo(function DeletedRecordRow({ collection, rec
               variant="text"
               label="Restore"
               aria-label={`Restore ${name}`}
-              onPress={() => restoreRecord(collection, record.id, restoredMessage)}
+              onPress={() => restoreRecord(collection, record.id, `${name} restored`)}
             />
           </>
         }

@@ -1,14 +1,15 @@
 import { RETENTION_DAYS } from '@callboard/core/records';
-import { AppText, EmptyState, spacing } from '@callboard/ui';
+import { AppText, EmptyState, LoadingState, spacing } from '@callboard/ui';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErasePersonDialog } from '../../components/person/ErasePersonDialog';
 import { Screen } from '../../components/Screen';
-import { useCan, useDeletedRecords } from '../../context/agency';
+import { useActions, useCan, useDeletedRecords, useIsOnline } from '../../context/agency';
 import { DeletedRecordRow } from './DeletedRecordRow';
 
 const RETENTION_MESSAGE = `Deleted events, people and templates stay here for ${RETENTION_DAYS} days. Restoring one brings back its links too.`;
+const INCOMPLETE_MESSAGE = 'Needs connection to list events from earlier months.';
 
 const getItemKey = ({ collection, record }) => `${collection}/${record.id}`;
 
@@ -28,15 +29,38 @@ function useRestorableItems() {
   );
 }
 
+/** Fetches the deleted events that are older than the offline copy. Returns 'loading', 'ready' or 'failed'. */
+function useOlderDeletedEvents() {
+  const { loadDeletedEvents } = useActions();
+  const isOnline = useIsOnline();
+  const [status, setStatus] = useState('loading');
+
+  useEffect(() => {
+    if (!isOnline) return;
+    loadDeletedEvents().then(
+      () => setStatus('ready'),
+      () => setStatus('failed'),
+    );
+  }, [loadDeletedEvents, isOnline]);
+
+  return status === 'loading' && !isOnline ? 'failed' : status;
+}
+
 export function RecentlyDeletedScreen() {
+  const loadStatus = useOlderDeletedEvents();
+  const message =
+    loadStatus === 'failed' ? `${RETENTION_MESSAGE} ${INCOMPLETE_MESSAGE}` : RETENTION_MESSAGE;
   const items = useRestorableItems();
+  const isEmpty = items.length === 0;
   const [personToErase, setPersonToErase] = useState(null);
 
   return (
-    <Screen title="Recently deleted" scroll={items.length === 0}>
-      {items.length === 0 ? (
-        <EmptyState icon="trash-can-outline" title="Nothing deleted" message={RETENTION_MESSAGE} />
-      ) : (
+    <Screen title="Recently deleted" scroll={isEmpty}>
+      {isEmpty && loadStatus === 'loading' && <LoadingState label="Loading deleted items" />}
+      {isEmpty && loadStatus !== 'loading' && (
+        <EmptyState icon="trash-can-outline" title="Nothing deleted" message={message} />
+      )}
+      {!isEmpty && (
         <FlashList
           data={items}
           keyExtractor={getItemKey}
@@ -44,7 +68,7 @@ export function RecentlyDeletedScreen() {
           contentContainerStyle={styles.listContent}
           ListHeaderComponent={
             <AppText variant="caption" color="textSecondary" style={styles.introduction}>
-              {RETENTION_MESSAGE}
+              {message}
             </AppText>
           }
         />

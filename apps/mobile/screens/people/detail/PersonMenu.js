@@ -7,6 +7,9 @@ import { useAccount, useCan, useRecords } from '../../../context/agency';
 import { useExports } from '../../../lib/useExports';
 import { DeletePersonDialog } from './DeletePersonDialog';
 
+// Deleting a person disables their account or revokes their invite.
+const ACCOUNT_ACTIONS_ON_DELETE = { active: 'edit', invited: 'delete' };
+
 export function PersonMenu({ person }) {
   const navigation = useNavigation();
   const can = useCan();
@@ -20,8 +23,9 @@ export function PersonMenu({ person }) {
   const isAdmin = account.role === 'admin';
   // Users remove themselves with "Delete my account", which asks for their password.
   const isOwnRecord = person.id === account.personId;
-  const canDisableAccount =
-    person.accountState !== 'active' || (linkedAccount && canManageAccount(account, linkedAccount));
+  const accountAction = ACCOUNT_ACTIONS_ON_DELETE[person.accountState];
+  const canChangeAccount =
+    !accountAction || (linkedAccount && canManageAccount(account, linkedAccount, accountAction));
 
   const items = [
     can('create', 'events') && {
@@ -59,7 +63,7 @@ export function PersonMenu({ person }) {
     },
     can('delete', 'people', person) &&
       !isOwnRecord &&
-      canDisableAccount && {
+      canChangeAccount && {
         label: 'Delete',
         icon: 'trash-can-outline',
         danger: true,

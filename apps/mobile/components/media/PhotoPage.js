@@ -1,0 +1,27 @@
+import { getThumbnailKey } from '@callboard/core/records';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
+import { useMediaUrl } from '../../lib/media/useMediaUrl';
+
+/** Sized to the photo itself, which bounds panning. The thumbnail shows until the photo has loaded. */
+export function PhotoPage({ mediaKey }) {
+  const window = useWindowDimensions();
+  const [aspectRatio, setAspectRatio] = useState(window.width / window.height);
+  const thumbnailKey = getThumbnailKey(mediaKey);
+  const uri = useMediaUrl(mediaKey);
+  const thumbnailUri = useMediaUrl(thumbnailKey);
+  return (
+    <Image
+      source={uri && { uri, cacheKey: mediaKey }}
+      placeholder={thumbnailUri && { uri: thumbnailUri, cacheKey: thumbnailKey }}
+      contentFit="contain"
+      placeholderContentFit="contain"
+      accessibilityLabel=""
+      draggable={false}
+      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      style={fitContainer(aspectRatio, window)}
+    />
+  );
+}
