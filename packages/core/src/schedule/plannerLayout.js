@@ -3,18 +3,14 @@ import { packLanes } from './lanes.js';
 
 const OVERFLOW_MINUTES = 60;
 const WORKDAY_START_HOUR = 8;
-const HOURS_BEFORE_NOW = 3;
+const MAX_LEAD_HOURS = 3;
 
 const coversDay = (entry, day) => entry.start <= day.start && entry.end >= day.end;
-
-function getDayEntries(index, day, personId) {
-  return [...index.getEventEntries(day, personId), ...index.getBookOutEntries(day, personId)];
-}
 
 /** Returns the events, then the book-outs, that cover the whole of `dayKey`. */
 export function getAllDayEntries(index, { dayKey, personId }) {
   const day = getDaysInterval(dayKey);
-  return getDayEntries(index, day, personId).filter((entry) => coversDay(entry, day));
+  return index.getEntries(day, personId).filter((entry) => coversDay(entry, day));
 }
 
 /**
@@ -23,7 +19,8 @@ export function getAllDayEntries(index, { dayKey, personId }) {
  */
 export function getPlannerBlocks(index, { dayKey, personId, maxLaneCount, minMinutes }) {
   const day = getDaysInterval(dayKey);
-  const items = getDayEntries(index, day, personId)
+  const items = index
+    .getEntries(day, personId)
     .filter((entry) => !coversDay(entry, day))
     .map((entry) => {
       const startMinute = entry.start < day.start ? 0 : getMinuteOfDay(entry.start);
@@ -34,9 +31,12 @@ export function getPlannerBlocks(index, { dayKey, personId, maxLaneCount, minMin
   return packLanes(items, { maxLaneCount, overflowLength: OVERFLOW_MINUTES });
 }
 
-/** Returns the hour at the top of the timeline: the working day's start, moved to keep `now` in view. */
-export function getPlannerStartHour(dayKey, now) {
-  if (dayKey !== getDayKey(now)) return WORKDAY_START_HOUR;
-  const currentHour = Math.floor(getMinuteOfDay(now) / 60);
-  return Math.min(currentHour, Math.max(WORKDAY_START_HOUR, currentHour - HOURS_BEFORE_NOW));
+/** Returns the hour to scroll to: 08:00, moved to keep `now` or the day's first event in view. */
+export function getPlannerStartHour(index, { dayKey, personId, now }) {
+  const day = getDaysInterval(dayKey);
+  const firstEntry = index.getEventEntries(day, personId).find(({ start }) => start > day.start);
+  const focusTime = dayKey === getDayKey(now) ? now : firstEntry?.start;
+  if (focusTime === undefined) return WORKDAY_START_HOUR;
+  const focusHour = Math.floor(getMinuteOfDay(focusTime) / 60);
+  return Math.min(focusHour, Math.max(WORKDAY_START_HOUR, focusHour - MAX_LEAD_HOURS));
 }

@@ -70,9 +70,14 @@ export function createScheduleIndex(store) {
       .filter((booking) => !isPersonDeleted(booking.personId));
   }
 
+  /** Returns the event entries followed by the book-out entries. */
+  function getEntries(interval, personId = null) {
+    return [...getEventEntries(interval, personId), ...getBookOutEntries(interval, personId)];
+  }
+
   /** Returns what occupies the person: their book-outs and their non-cancelled events. */
   function getActiveBookings(interval, personId) {
-    return [...getEventEntries(interval, personId), ...getBookOutEntries(interval, personId)]
+    return getEntries(interval, personId)
       .filter((booking) => !isCancelled(booking))
       .sort(compareEntries);
   }
@@ -115,6 +120,7 @@ export function createScheduleIndex(store) {
     subscribe,
     getEventEntries,
     getBookOutEntries,
+    getEntries,
     getActiveBookings,
     getAllBookings,
     getActiveParticipantIds,

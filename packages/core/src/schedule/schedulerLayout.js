@@ -31,35 +31,39 @@ function positionEntry(entry, dayStarts, dayWidth, minWidth) {
   return { start, end: Math.max(getOffset(endTime), start + minWidth), entry };
 }
 
-/**
- * Maps each person who has a booking or book-out in the span to their `packLanes` blocks, in pixels.
- * `dayWidth` and `minBlockWidth` are integers.
- */
-export function getSchedulerBlocks(index, span) {
+/** Returns the `packLanes` blocks of each of `personIds`, in pixels. The widths are integers. */
+export function getSchedulerBlocks(index, personIds, span) {
   const { firstDay, dayCount, dayWidth, minBlockWidth, maxLaneCount } = span;
   const dayStarts = listDays(firstDay, dayCount + 1).map(getDayStart);
+  const interval = { start: dayStarts[0], end: dayStarts.at(-1) };
   const minWidth = Math.min(minBlockWidth, dayWidth);
+  return personIds.map((personId) => {
+    const items = index
+      .getEntries(interval, personId)
+      .map((entry) => positionEntry(entry, dayStarts, dayWidth, minWidth));
+    return packLanes(items, { maxLaneCount, overflowLength: minWidth });
+  });
+}
 
-  const itemsByPerson = new Map();
-  for (const booking of index.getAllBookings({ start: dayStarts[0], end: dayStarts.at(-1) })) {
-    if (!itemsByPerson.has(booking.personId)) itemsByPerson.set(booking.personId, []);
-    itemsByPerson.get(booking.personId).push(positionEntry(booking, dayStarts, dayWidth, minWidth));
-  }
-  const options = { maxLaneCount, overflowLength: minWidth };
-  return new Map(
-    [...itemsByPerson].map(([personId, items]) => [personId, packLanes(items, options)]),
-  );
+/** Returns those of `personIds` who have an event or a book-out in `interval`. */
+export function filterBookedPersonIds(index, personIds, interval) {
+  const bookedIds = new Set(index.getAllBookings(interval).map(({ personId }) => personId));
+  return personIds.filter((personId) => bookedIds.has(personId));
 }
 
 /** Returns the top of each row, followed by the total height. */
-export function getRowOffsets(personIds, blocksByPerson, { laneHeight, rowPadding }) {
+export function getRowOffsets(blocksByRow, { laneHeight, rowPadding }) {
   const offsets = [0];
-  let offset = 0;
-  for (const personId of personIds) {
-    const blocks = blocksByPerson.get(personId);
-    const laneCount = blocks ? Math.max(...blocks.map((block) => block.laneCount)) : 1;
-    offset += laneCount * laneHeight + 2 * rowPadding;
-    offsets.push(offset);
+  for (const blocks of blocksByRow) {
+    const laneCount = Math.max(1, ...blocks.map((block) => block.laneCount));
+    offsets.push(offsets.at(-1) + laneCount * laneHeight + 2 * rowPadding);
   }
   return offsets;
+}
+
+export function getRowIndexAt(offsets, position) {
+  return Math.max(
+    offsets.findLastIndex((offset) => offset <= position),
+    0,
+  );
 }

@@ -17,6 +17,7 @@ import {
 } from '../time/index.js';
 import {
   describeEntry,
+  filterBookedPersonIds,
   formatDaySummary,
   getAgenda,
   getAllDayEntries,
@@ -35,7 +36,7 @@ const SCHEDULER = { dayCount: 1, dayWidth: 1000, minBlockWidth: 50, maxLaneCount
 const timeFormat = createTimeFormat({ uses24HourClock: true });
 
 const getRowBlocks = (index, span) =>
-  getSchedulerBlocks(index, { ...SCHEDULER, ...span }).get('amara') ?? [];
+  getSchedulerBlocks(index, ['amara'], { ...SCHEDULER, ...span })[0];
 
 function assertDaysInEveryView(index, candidateDays, expectedDays) {
   const agendaDays = getAgenda(index, { now: 0 }).days.map(({ dayKey }) => dayKey);
@@ -140,8 +141,32 @@ test('a short booking before midnight grows to its minimum size within its own d
 });
 
 test('the Planner opens at 08:00 unless that would hide the now line', () => {
-  const getHour = (time) => getPlannerStartHour(TEST_DAY, parseLocalTime(time));
+  const { index } = createSchedule({});
+  const getHour = (time) =>
+    getPlannerStartHour(index, { dayKey: TEST_DAY, now: parseLocalTime(time) });
   assert.deepEqual(['05:30', '10:00', '19:15', '2027-05-04T19:15'].map(getHour), [5, 8, 16, 8]);
+});
+
+test('the Planner opens another day near its first event', () => {
+  const { index } = createSchedule({
+    events: [buildEvent('gala', parseInterval('20:00', '23:00'))],
+  });
+  assert.equal(getPlannerStartHour(index, { dayKey: TEST_DAY, now: 0 }), 17);
+});
+
+test('booked people are those with an event or a book-out in the interval', () => {
+  const interval = parseInterval('10:00', '11:00');
+  const { index } = createSchedule({
+    events: [
+      buildEvent('shoot', interval),
+      buildEvent('later', parseInterval('11:00', '12:00'), { people: { jonas: {} } }),
+    ],
+    bookOuts: [buildBookOut('dentist', interval, { personId: 'mei' })],
+  });
+  assert.deepEqual(filterBookedPersonIds(index, ['amara', 'jonas', 'mei'], interval), [
+    'amara',
+    'mei',
+  ]);
 });
 
 test('groups hold only the filtered person’s events, by type', () => {

@@ -2,6 +2,7 @@ import { getPlannerStartHour } from '@callboard/core/schedule';
 import { addDays, formatDay } from '@callboard/core/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useScheduleIndex } from '../../../context/schedule';
 import { DateToolbar } from '../dated/DateToolbar';
 import { PageStack } from '../dated/PageStack';
 import { RangeNotice } from '../dated/RangeNotice';
@@ -17,7 +18,10 @@ export function PlannerView({ day, personId, onDayChange }) {
   const dayNavigation = useDayNavigation(day, addDays, onDayChange);
   const { actions, entrySheet } = useBlockActions();
   const metrics = usePlannerMetrics();
-  const [initialHour] = useState(() => getPlannerStartHour(day, Date.now()));
+  const index = useScheduleIndex();
+  const [initialHour] = useState(() =>
+    getPlannerStartHour(index, { dayKey: day, personId, now: Date.now() }),
+  );
   const pages = { page: day, previousPage: addDays(day, -1), nextPage: addDays(day, 1) };
   const sharedProps = { personId, metrics, actions };
 

@@ -1,68 +1,44 @@
-import { getRowOffsets, getSchedulerBlocks } from '@callboard/core/schedule';
+import {
+  filterBookedPersonIds,
+  getRowIndexAt,
+  getRowOffsets,
+  getSchedulerBlocks,
+} from '@callboard/core/schedule';
 import { getDaysInterval } from '@callboard/core/time';
 import { createThemedStyles, EmptyState, FAB_CLEARANCE } from '@callboard/ui';
-import { memo, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { useScheduleQuery } from '../../../context/schedule';
 import { SchedulerHeader } from './SchedulerHeader';
 import { SchedulerRow } from './SchedulerRow';
+import { useScrollSync } from './scrollSync';
 
-const NO_BLOCKS = [];
 // The header, tabs and toolbar take at least this much of the window.
 const MIN_CHROME_HEIGHT = 200;
 
 const getRowKey = (personId) => personId;
 
-function getRowIndexAt(offsets, position) {
-  const nextRowIndex = offsets.findIndex((offset) => offset > position);
-  return Math.max((nextRowIndex === -1 ? offsets.length : nextRowIndex) - 1, 0);
-}
-
-/** Scrolls the list to the row that the previous page had at its top. Returns the list's props. */
-function useSharedScrollPosition({ firstDay, offsets, topRowIndex, onTopRowChange }) {
-  const listRef = useRef(null);
-  const positionRef = useRef({ firstDay, rowIndex: 0, sharedRowIndex: 0 });
-
-  useLayoutEffect(() => {
-    const previous = positionRef.current;
-    const isSamePage = previous.firstDay === firstDay;
-    if (isSamePage && previous.sharedRowIndex === topRowIndex) return;
-    positionRef.current = { firstDay, rowIndex: topRowIndex, sharedRowIndex: topRowIndex };
-    const isAligned = previous.rowIndex === topRowIndex && (isSamePage || topRowIndex === 0);
-    if (!isAligned)
-      listRef.current.scrollToOffset({ offset: offsets[topRowIndex] ?? 0, animated: false });
-  }, [firstDay, offsets, topRowIndex]);
-
-  function reportScroll({ nativeEvent }) {
-    positionRef.current.rowIndex = getRowIndexAt(offsets, Math.ceil(nativeEvent.contentOffset.y));
-    onTopRowChange(firstDay, positionRef.current.rowIndex);
-  }
-
-  return { ref: listRef, onScroll: reportScroll };
-}
-
 /** Row heights are known before rendering, so a FlatList draws a page in one pass without measuring. */
 export const SchedulerPage = memo(function SchedulerPage(props) {
-  const { firstDay, personIds, isBookedOnly, onBookedOnlyChange, metrics, actions } = props;
+  const { firstDay, personIds, rowLimit, isBookedOnly, onBookedOnlyChange, metrics, actions } =
+    props;
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const span = useMemo(
     () => ({ firstDay, ...getDaysInterval(firstDay, metrics.dayCount) }),
     [firstDay, metrics],
   );
-  const blocksByPerson = useScheduleQuery(
-    (index) => getSchedulerBlocks(index, { firstDay, ...metrics }),
-    [firstDay, metrics],
+  const rowIds = useScheduleQuery(
+    (index) =>
+      (isBookedOnly ? filterBookedPersonIds(index, personIds, span) : personIds).slice(0, rowLimit),
+    [personIds, rowLimit, isBookedOnly, span],
   );
-  const rowIds = useMemo(
-    () => (isBookedOnly ? personIds.filter((personId) => blocksByPerson.has(personId)) : personIds),
-    [personIds, isBookedOnly, blocksByPerson],
+  const blocksByRow = useScheduleQuery(
+    (index) => getSchedulerBlocks(index, rowIds, { firstDay, ...metrics }),
+    [rowIds, firstDay, metrics],
   );
-  const offsets = useMemo(
-    () => getRowOffsets(rowIds, blocksByPerson, metrics),
-    [rowIds, blocksByPerson, metrics],
-  );
-  const scrollProps = useSharedScrollPosition({ ...props, offsets });
+  const offsets = useMemo(() => getRowOffsets(blocksByRow, metrics), [blocksByRow, metrics]);
+  const scrollProps = useScrollSync({ ...props, offsets });
   const getRowHeight = (index) => offsets[index + 1] - offsets[index];
 
   return (
@@ -86,7 +62,7 @@ export const SchedulerPage = memo(function SchedulerPage(props) {
         renderItem={({ item: personId, index }) => (
           <SchedulerRow
             personId={personId}
-            blocks={blocksByPerson.get(personId) ?? NO_BLOCKS}
+            blocks={blocksByRow[index]}
             height={getRowHeight(index)}
             span={span}
             metrics={metrics}
@@ -95,6 +71,8 @@ export const SchedulerPage = memo(function SchedulerPage(props) {
         )}
         initialNumToRender={getRowIndexAt(offsets, windowHeight - MIN_CHROME_HEIGHT) + 1}
         windowSize={3}
+        onEndReached={rowIds.length === rowLimit ? props.onEndReached : undefined}
+        onEndReachedThreshold={1}
         ListEmptyComponent={
           <EmptyState
             icon="account-clock-outline"

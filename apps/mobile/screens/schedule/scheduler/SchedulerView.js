@@ -2,6 +2,7 @@ import { addDays, formatDayRange } from '@callboard/core/time';
 import { createThemedStyles } from '@callboard/ui';
 import { useCallback } from 'react';
 import { View } from 'react-native';
+import { usePageLimit } from '../../../components/agenda/usePageLimit';
 import { usePreference } from '../../../context/preferences';
 import { DateToolbar } from '../dated/DateToolbar';
 import { PageStack } from '../dated/PageStack';
@@ -11,9 +12,9 @@ import { useDayNavigation } from '../dated/useDayNavigation';
 import { RadioChips } from '../RadioChips';
 import { ColumnLines } from './ColumnLines';
 import { SchedulerPage } from './SchedulerPage';
+import { useTopRowIndex } from './scrollSync';
 import { useRowPersonIds } from './useRowPersonIds';
 import { useSchedulerMetrics } from './useSchedulerMetrics';
-import { useTopRowIndex } from './useTopRowIndex';
 
 const SPAN_OPTIONS = [3, 7].map((value) => ({ value, label: `${value} days` }));
 
@@ -26,7 +27,9 @@ export function SchedulerView({ day, personId, onDayChange }) {
   const { actions, entrySheet } = useBlockActions();
   const metrics = useSchedulerMetrics(dayCount);
   const personIds = useRowPersonIds(personId);
-  const [topRowIndex, reportTopRowIndex] = useTopRowIndex(dayNavigation);
+  const filterKey = `${personId} ${isBookedOnly}`;
+  const [rowLimit, extendRowLimit] = usePageLimit(filterKey);
+  const [topRowIndex, reportTopRowIndex] = useTopRowIndex(dayNavigation, filterKey);
 
   const renderPage = (firstDay) => (
     <SchedulerPage
@@ -34,6 +37,8 @@ export function SchedulerView({ day, personId, onDayChange }) {
       personIds={personIds}
       isBookedOnly={isBookedOnly}
       onBookedOnlyChange={setIsBookedOnly}
+      rowLimit={rowLimit}
+      onEndReached={extendRowLimit}
       topRowIndex={topRowIndex}
       onTopRowChange={reportTopRowIndex}
       metrics={metrics}
@@ -58,7 +63,7 @@ export function SchedulerView({ day, personId, onDayChange }) {
           page={day}
           previousPage={shiftSpan(day, -1)}
           nextPage={shiftSpan(day, 1)}
-          key={`${personId} ${dayCount} ${isBookedOnly}`}
+          key={`${filterKey} ${dayCount}`}
           renderPage={renderPage}
           style={styles.fill}
           pageStyle={styles.fill}
