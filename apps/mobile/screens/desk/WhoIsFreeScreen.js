@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { usePreference } from '../../context/preferences';
 import { useUnits } from '../../lib/useUnits';
 import { usePaneWidth } from '../../navigation/usePaneWidth';
-import { NO_SCROLL_ANCHOR } from '../schedule/lists/listStyles';
+import { NO_SCROLL_ANCHOR } from '../../components/agenda/listStyles';
 import { FilterSheet } from './FilterSheet';
 import { QuickFilters } from './QuickFilters';
 import { ResultSummary } from './ResultSummary';

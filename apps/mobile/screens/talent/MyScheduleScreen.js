@@ -5,9 +5,9 @@ import { Screen } from '../../components/Screen';
 import { useAccount, useRecord } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
 import { useNow } from '../../lib/useNow';
-import { AgendaList } from '../schedule/lists/AgendaList';
-import { listStyles } from '../schedule/lists/listStyles';
-import { usePageLimit } from '../schedule/lists/usePageLimit';
+import { AgendaList } from '../../components/agenda/AgendaList';
+import { listStyles } from '../../components/agenda/listStyles';
+import { usePageLimit } from '../../components/agenda/usePageLimit';
 import { NextEventCard } from './NextEventCard';
 import { ReplyRequests } from './ReplyRequests';
 

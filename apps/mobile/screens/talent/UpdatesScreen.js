@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { useRecord, useRecords } from '../../context/agency';
 import { useTimeFormat } from '../../lib/useTimeFormat';
-import { listStyles, NO_SCROLL_ANCHOR } from '../schedule/lists/listStyles';
+import { listStyles, NO_SCROLL_ANCHOR } from '../../components/agenda/listStyles';
 
 function UpdateCard({ update: { eventId, title, message, sentAt } }) {
   const navigation = useNavigation();

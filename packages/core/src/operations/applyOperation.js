@@ -56,10 +56,10 @@ export function buildRecord(
  */
 export function applyOperation(record, operation, context) {
   const { id: operationId, kind, collection, recordId } = operation;
-  if (kind === 'create')
-    return (
-      record ?? buildRecord(collection, recordId, operation.values, { ...context, operationId })
-    );
+  if (kind === 'create' && !record) {
+    return buildRecord(collection, recordId, operation.values, { ...context, operationId });
+  }
+  if (kind === 'create' && !UPSERT_COLLECTIONS.includes(collection)) return record;
 
   const expectsDeleted = kind === 'restore';
   if (!record || record.deleted !== expectsDeleted) return record;
