@@ -1,4 +1,4 @@
-import { AppButton } from '@callboard/ui';
+import { AppButton, ButtonRow } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useCan } from '../../context/agency';
 import { useDocuments } from '../../lib/documents';
@@ -10,7 +10,7 @@ export function SelectionActions({ personIds, interval }) {
   const openEventForm = (booking) =>
     navigation.navigate('EventForm', { ...interval, personIds, booking });
   return (
-    <>
+    <ButtonRow>
       <AppButton
         compact
         variant="secondary"
@@ -23,6 +23,6 @@ export function SelectionActions({ personIds, interval }) {
         <AppButton compact variant="tonal" label="Option" onPress={() => openEventForm('option')} />
       )}
       {canBook && <AppButton compact label="Book" onPress={() => openEventForm('confirmed')} />}
-    </>
+    </ButtonRow>
   );
 }

@@ -1,7 +1,7 @@
 import { getNoticeFingerprint } from './fingerprint.js';
 
 export const DELIVERY_REASON_LABELS = {
-  no_account: 'Has no account, so tell them yourself',
+  no_account: 'Tell them yourself',
   account_inactive: 'Their account is not active',
   push_off: 'Has notifications off; it is in their Updates',
   no_device: 'Has no device for notifications; it is in their Updates',
