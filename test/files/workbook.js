@@ -13,6 +13,7 @@ function formatCell(value, reference) {
   if (value instanceof Date) {
     return `<c r="${reference}" s="1"><v>${value / 86_400_000 + UNIX_EPOCH_SERIAL}</v></c>`;
   }
+  if (value.xml) return value.xml;
   return `<c r="${reference}" t="inlineStr"><is><t>${escapeXml(value)}</t></is></c>`;
 }
 
@@ -35,12 +36,15 @@ function formatRelationships(relationships) {
   return `<Relationships xmlns="http://schemas.openxmlformats.org/package/2006/relationships">${elements.join('')}</Relationships>`;
 }
 
-/** Returns the bytes of an .xlsx file. Cells are strings, numbers, Dates or null, up to column Z. */
-export function createWorkbook(rowsBySheetName) {
+/**
+ * Returns the bytes of an .xlsx file. Cells are strings, numbers, Dates, null or `{ xml }`, up to
+ * column Z. Styles 1 to 3 are a date, a phone number and a percentage. A sheet called Hidden is hidden.
+ */
+export function createWorkbook(rowsBySheetName, sharedStringsXml = '') {
   const sheets = Object.entries(rowsBySheetName).map(([name, rows], index) => ({
     rows,
     path: `worksheets/sheet${index + 1}.xml`,
-    element: `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+    element: `<sheet name="${name}" state="${name === 'Hidden' ? 'hidden' : 'visible'}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
   }));
   const parts = {
     '_rels/.rels': formatRelationships([['officeDocument', 'xl/workbook.xml']]),
@@ -48,8 +52,10 @@ export function createWorkbook(rowsBySheetName) {
     'xl/_rels/workbook.xml.rels': formatRelationships([
       ...sheets.map(({ path }) => ['worksheet', path]),
       ['styles', 'styles.xml'],
+      ['sharedStrings', 'sharedStrings.xml'],
     ]),
-    'xl/styles.xml': `<styleSheet xmlns="${MAIN_NAMESPACE}"><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`,
+    'xl/sharedStrings.xml': `<sst xmlns="${MAIN_NAMESPACE}">${sharedStringsXml}</sst>`,
+    'xl/styles.xml': `<styleSheet xmlns="${MAIN_NAMESPACE}"><numFmts><numFmt numFmtId="164" formatCode="00000\\ 000000"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/><xf numFmtId="9"/></cellXfs></styleSheet>`,
     ...Object.fromEntries(sheets.map(({ path, rows }) => [`xl/${path}`, formatSheet(rows)])),
   };
   return zipSync(

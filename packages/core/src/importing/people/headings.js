@@ -1,5 +1,6 @@
 import { CUSTOM_HEADING_SUFFIX, isBuiltInHeading } from '../../exporting/index.js';
 import { foldText } from '../../text/index.js';
+import { NAME_TARGETS } from './joinName.js';
 
 const MAX_HEADING_LENGTH = 80;
 const UNIT = '(size)?(in)?(cms?|centimet(re|er)s|mm|m|in|ins|inch(es)?|ft|feet|ftin|eur?|uk|us)?';
@@ -77,6 +78,10 @@ export function matchBuiltInHeading(heading) {
   // "Phone (mobile)" is a phone number, but "Phone (mother)" is someone else's.
   const unqualified = heading.replace(/[([](mobile|cell|work|home|optional|required)[)\]]/i, '');
   return findRule(getHeadingKey(unqualified));
+}
+
+export function isNameHeading(heading) {
+  return NAME_TARGETS.includes(matchBuiltInHeading(heading)?.target);
 }
 
 export const getCustomTarget = (fieldDef) => `custom.${fieldDef.id}`;

@@ -2,37 +2,18 @@ import { mapInChunks } from '../../chunking/index.js';
 import { collapseWhitespace, foldText } from '../../text/index.js';
 import { ImportError } from '../ImportError.js';
 import { checkRecordCount } from '../limits.js';
+import { isNameHeading } from '../people/headings.js';
 import { createPosition, createWarning } from '../problems.js';
-import { cleanText } from '../text.js';
-import { countFilledCells, countHeadings, findHeaderIndex, isUnitRow } from './findHeader.js';
+import { countFilledCells, findHeaderIndex, isUnitRow } from './findHeader.js';
 
-const MAX_COLUMN_COUNT = 500;
-const EXCEL_PRECISION = 15;
 const TOTAL_LABEL = /^((grand |sub)?totals?|sum|totale|summe|gesamt)\b[\s:\d]*$/i;
 
-/** Returns a string, or a number for a workbook's numeric cell. */
-function normalizeCell(cell) {
-  if (typeof cell === 'string') return cleanText(cell);
-  if (typeof cell === 'number') return Number(cell.toPrecision(EXCEL_PRECISION));
-  if (typeof cell === 'boolean') return cell ? 'Yes' : 'No';
-  if (!(cell instanceof Date) || Number.isNaN(cell.getTime())) return '';
-  // A cell that holds only a time has Excel's day zero as its date.
-  return cell
-    .toISOString()
-    .slice(0, 16)
-    .replace(/^1899-12-3\dT|T00:00$/, '')
-    .replace('T', ' ');
-}
-
-async function splitSheet({ name, rows: rawRows }, hasSiblings) {
+function splitSheet({ name, isHidden, rows: numberedRows }, hasSiblings) {
   const noun = hasSiblings ? `${name}, row` : 'Row';
-  const allRows = await mapInChunks(rawRows, (cells, index) => ({
-    position: createPosition(noun, index + 1),
-    cells: cells.map(normalizeCell),
+  const rows = numberedRows.map(({ number, cells }) => ({
+    position: createPosition(noun, number),
+    cells,
   }));
-  const rows = allRows.filter(({ cells }) => cells.some((cell) => cell !== ''));
-  if (rows.length === 0) return null;
-
   const headerIndex = findHeaderIndex(rows);
   const headerCells = rows[headerIndex]?.cells ?? [];
   const bodyRows = rows.slice(headerIndex + 1);
@@ -45,6 +26,7 @@ async function splitSheet({ name, rows: rawRows }, hasSiblings) {
   );
   return {
     name,
+    isHidden,
     headerCells,
     headings,
     bodyRows,
@@ -70,20 +52,16 @@ function selectRecordRows({ headerCells, titleRows, bodyRows }, problems) {
     if (headerCells.length > 0 && countFilledCells(cells.slice(headerCells.length)) > 0) {
       addWarning(row, 'Has more cells than there are headings. Check that its values line up.');
     }
-    const isRepeatedHeader = cells.every((cell, cellIndex) => cell === headerCells[cellIndex]);
+    const isRepeatedHeader =
+      cells.length === headerCells.length &&
+      cells.every((cell, cellIndex) => cell === headerCells[cellIndex]);
     return !isRepeatedHeader;
   });
 }
 
 /** Returns the table's column index for each of a sheet's, adding new headings to `columnIndexes`. */
 function assignColumns(sheetHeadings, rows, { headings, columnIndexes }) {
-  const width = rows.reduce(
-    (maxWidth, { cells }) => Math.max(maxWidth, cells.findLastIndex((cell) => cell !== '') + 1),
-    0,
-  );
-  if (width > MAX_COLUMN_COUNT) {
-    throw new ImportError(`This file is over the limit of ${MAX_COLUMN_COUNT} columns.`);
-  }
+  const width = rows.reduce((maxWidth, { cells }) => Math.max(maxWidth, cells.length), 0);
   const usedKeys = new Set();
   return Array.from({ length: width }, (_, index) => {
     const heading = sheetHeadings[index] || `Column ${index + 1}`;
@@ -94,27 +72,26 @@ function assignColumns(sheetHeadings, rows, { headings, columnIndexes }) {
   });
 }
 
+function createSheetWarning({ name, isHidden }) {
+  const reason = isHidden ? 'is hidden' : 'has no column of names';
+  return createWarning({ row: null, label: 'Sheet' }, name, `Left out, because it ${reason}.`);
+}
+
 /**
- * Joins `{ name, rows }` sheets into one table source. Columns with the same heading become one, so
+ * Joins `{ name, isHidden, rows }` sheets into one table source. Columns with the same heading become one, so
  * that a workbook with a sheet per board is corrected once.
  */
 export async function buildTable(rawSheets) {
-  const sheets = [];
-  for (const rawSheet of rawSheets) sheets.push(await splitSheet(rawSheet, rawSheets.length > 1));
-  const filledSheets = sheets.filter(Boolean);
-  if (filledSheets.length === 0) throw new ImportError('This file is empty.');
-  const knownSheets = filledSheets.filter(({ headings }) => countHeadings(headings) > 0);
-  const includedSheets = knownSheets.length > 0 ? knownSheets : filledSheets;
+  const filledSheets = rawSheets.filter(({ rows }) => rows.length > 0);
+  const sheets = filledSheets.map((sheet) => splitSheet(sheet, filledSheets.length > 1));
+  const visibleSheets = sheets.filter(({ isHidden }) => !isHidden);
+  if (visibleSheets.length === 0) throw new ImportError('This file is empty.');
+  const peopleSheets = visibleSheets.filter(({ headings }) => headings.some(isNameHeading));
+  const includedSheets = peopleSheets.length > 0 ? peopleSheets : visibleSheets;
 
-  const problems = filledSheets
+  const problems = sheets
     .filter((sheet) => !includedSheets.includes(sheet))
-    .map(({ name }) =>
-      createWarning(
-        { row: null, label: 'Sheet' },
-        name,
-        'Left out, because it has no column for people.',
-      ),
-    );
+    .map(createSheetWarning);
   const columns = { headings: [], columnIndexes: new Map() };
   const rows = [];
   for (const sheet of includedSheets) {

@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 import { yieldToEventLoop } from '../../chunking/index.js';
 import { ESCAPED_CELL } from '../../exporting/index.js';
 import { ImportError } from '../ImportError.js';
-import { checkRecordCount } from '../limits.js';
 import { countHeadings, HEADER_SEARCH_ROW_COUNT } from './findHeader.js';
+import { appendRow } from './rows.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 128 * 1024;
@@ -56,7 +56,7 @@ function parseInChunks(text, delimiter, onChunk) {
   });
 }
 
-/** Resolves to the rows of `text`, whose lines end in LF, as arrays of strings. */
+/** Resolves to the rows of `text`, whose lines end in LF, as `appendRow` makes them. */
 export async function readCsv(text) {
   const hintedDelimiter = SEPARATOR_HINT.exec(text)?.[1];
   const body = text.replace(SEPARATOR_HINT, '').replace(CODE_FENCE, '').trimEnd();
@@ -67,21 +67,16 @@ export async function readCsv(text) {
   const input = isPadded ? body.replaceAll(`${delimiter} "`, `${delimiter}"`) : body;
 
   const rows = [];
-  let filledRowCount = 0;
+  let rowNumber = 0;
   await parseInChunks(input, delimiter, ({ data, errors }) => {
     // An error past the last row is about a partial row, which the next chunk parses again.
     const quoteError = errors.find(({ type, row }) => type === 'Quotes' && row < data.length);
     if (quoteError) {
       throw new ImportError(
-        `Row ${rows.length + quoteError.row + 1} has a stray quotation mark ("), so the rows after it cannot be told apart. Correct it and try again.`,
+        `Row ${rowNumber + quoteError.row + 1} has a stray quotation mark ("), so the rows after it cannot be told apart. Correct it and try again.`,
       );
     }
-    for (const cells of data) {
-      const isFilled = cells.some((cell) => cell.trim() !== '');
-      rows.push(isFilled ? cells.map(unescapeCell) : []);
-      if (isFilled) filledRowCount += 1;
-    }
-    checkRecordCount(filledRowCount - HEADER_SEARCH_ROW_COUNT);
+    for (const cells of data) appendRow(rows, (rowNumber += 1), cells.map(unescapeCell));
   });
   return rows;
 }
