@@ -7,6 +7,9 @@ const UNTRANSPILED_PACKAGES = [
   '@?firebase',
   '@shopify/flash-list',
   '@sindresorhus',
+  '@exodus',
+  'saxen',
+  'numfmt',
 ];
 
 function createProject(platform) {
@@ -15,7 +18,12 @@ function createProject(platform) {
   const [transformer, presetOptions] = require(`${preset}/jest-preset`).transform[scriptPattern];
   const babel = [
     transformer,
-    { ...presetOptions, configFile: require.resolve('./babel.config.js') },
+    {
+      ...presetOptions,
+      configFile: require.resolve('./babel.config.js'),
+      // Jest has no import().
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
   ];
   return {
     preset,

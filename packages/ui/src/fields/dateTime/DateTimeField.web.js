@@ -1,10 +1,15 @@
 import moment from 'moment';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconAction } from '../../controls/IconAction';
-import { spacing, typography } from '../../theme/scales';
+import { AppText } from '../../display/AppText';
+import { spacing, TOUCH_TARGET, typography } from '../../theme/scales';
 import { useAppTheme } from '../../theme/themeContext';
 import { FieldFrame, fieldStyles } from '../FieldFrame';
-import { isEmptyValue, toFieldValue, toMoment } from './dateTimeValue';
+import { formatFieldValue, isEmptyValue, toFieldValue, toMoment } from './dateTimeValue';
+
+const IS_24_HOUR = !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
+  .hour12;
 
 // `max` limits the year to four digits.
 const INPUTS = {
@@ -41,6 +46,10 @@ export function DateTimeField({
   const [incompleteText, setIncompleteText] = useState(null);
   const { type, format, max } = INPUTS[mode];
   const hasValue = !isEmptyValue(value);
+  const isClearable = clearable && hasValue && !disabled;
+  const restingText = hasValue
+    ? formatFieldValue(value, { mode, utc, is24Hour: IS_24_HOUR })
+    : 'Choose';
 
   function handleChange({ target }) {
     const nextValue = parseInputText(target.value, value, { mode, utc });
@@ -55,6 +64,18 @@ export function DateTimeField({
 
   return (
     <FieldFrame label={label} isFocused={isFocused} disabled={disabled} {...frameProps}>
+      {/* The browser's own 01/08/2027 is ambiguous, so it shows only while editing. */}
+      {!isFocused && (
+        <AppText
+          aria-hidden
+          variant="input"
+          color={hasValue && !disabled ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          style={[styles.restingText, isClearable && styles.besideClear]}
+        >
+          {restingText}
+        </AppText>
+      )}
       <input
         ref={ref}
         type={type}
@@ -75,11 +96,11 @@ export function DateTimeField({
           border: 0,
           outline: 0,
           background: 'none',
-          color: disabled ? colors.textSecondary : colors.text,
+          color: isFocused ? colors.text : 'transparent',
           colorScheme: dark ? 'dark' : 'light',
         }}
       />
-      {clearable && hasValue && !disabled && (
+      {isClearable && (
         <IconAction
           icon="close"
           size={18}
@@ -90,3 +111,13 @@ export function DateTimeField({
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  restingText: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.xxl,
+    pointerEvents: 'none',
+  },
+  besideClear: { right: spacing.xxl + TOUCH_TARGET },
+});

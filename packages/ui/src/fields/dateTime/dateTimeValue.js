@@ -25,8 +25,9 @@ export function toFieldValue(date, { mode, utc }) {
 }
 
 export function formatFieldValue(value, { mode, utc, is24Hour }) {
-  const dateFormat = 'ddd D MMM YYYY';
+  const time = toMoment(value, { utc });
+  const dateFormat = time.year() === moment().year() ? 'ddd D MMM' : 'ddd D MMM YYYY';
   const timeFormat = is24Hour ? 'HH:mm' : 'h:mm A';
   const formats = { date: dateFormat, time: timeFormat, datetime: `${dateFormat}, ${timeFormat}` };
-  return toMoment(value, { utc }).format(formats[mode]);
+  return time.format(formats[mode]);
 }

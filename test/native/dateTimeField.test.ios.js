@@ -1,6 +1,6 @@
+import { DateTimeField } from '@callboard/ui';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderWithKit } from '../../../../../test/native/support/renderWithKit';
-import { DateTimeField } from './DateTimeField';
+import { renderWithKit } from './support/renderWithKit';
 
 const PICKED_DATE = new Date(2027, 1, 3, 9, 30);
 
