@@ -8,7 +8,7 @@ import { singleTab } from './singleTab.js';
 import { systemClock } from './support/clock.js';
 
 /**
- * The offline copy and write queue of one account. README.md describes `storage`, `transport` and
+ * The offline copy and write queue of one account. docs/offline.md describes `storage`, `transport` and
  * `tabs`. `onError` receives faults that the engine survives but a developer should see.
  */
 export function createSyncEngine({

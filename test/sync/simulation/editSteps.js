@@ -96,26 +96,15 @@ export const EDIT_STEPS = {
       participants[personId].label = step.token;
     }),
 
-  replyToEvent({ store, recordIndex, personId }) {
+  replyToEvent({ store, recordIndex, variant, personId }) {
     const ownEvents = store.listRecords('events').filter((event) => event.participants[personId]);
     const event = pickItem(ownEvents, recordIndex);
     if (!event) return undefined;
     const { id: eventId, createdBy: parentOwnerId, start, end, location } = event;
-    const reply = store.getRecord('replies', `${eventId}_${personId}`);
-    const values = {
-      answer: reply?.answer === 'accepted' ? 'declined' : 'accepted',
-      start,
-      end,
-      location,
-    };
-    return reply
-      ? planUpdate('replies', reply, (draft) => Object.assign(draft, values))
-      : planCreate('replies', `${eventId}_${personId}`, {
-          ...values,
-          eventId,
-          personId,
-          parentOwnerId,
-        });
+    const answer = pickItem(['accepted', 'declined'], variant);
+    const values = { eventId, personId, parentOwnerId, answer, start, end, location };
+    // A second reply replaces the first.
+    return planCreate('replies', `${eventId}_${personId}`, values);
   },
 
   deleteRecord: (step) => planDeletion('delete', step.store.listRecords, step),

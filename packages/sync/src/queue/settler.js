@@ -8,21 +8,26 @@ const SNAPSHOT_TIMEOUT_MS = 5000;
  * window or the account can no longer view it.
  */
 export function createSettler(context) {
-  const { queueState, copy, replicator, transport, retryRunner, clock, scope } = context;
+  const { queueState, store, copy, replicator, transport, retryRunner, clock, scope } = context;
   let previouslyAppliedEntries = new Set();
 
   async function settleEntry(entry) {
-    const selector = selectRecord(entry.operation.collection, entry.operation.recordId);
+    const { collection, recordId } = entry.operation;
+    const selector = selectRecord(collection, recordId);
     const results = await retryRunner.runTask(scope, () =>
       Promise.all(
         copy
-          .getReplicas(selector.collection)
+          .getReplicas(collection)
           .map(({ source }) => transport.fetchQuery(createQuery(source, selector))),
       ),
     );
     if (queueState.getEntry(entry.operation.id) !== entry) return;
-    if (results.flat().length > 0) replicator.requestSelection(selector);
-    else queueState.setEntries([{ ...entry, state: 'settled' }]);
+    if (results.flat().length > 0) {
+      replicator.requestSelection(selector);
+    } else if (!store.getServerRecord(collection, recordId)) {
+      // While the device still holds the record, settling would show its earlier values again.
+      queueState.setEntries([{ ...entry, state: 'settled' }]);
+    }
   }
 
   async function settleOverdueEntries() {
