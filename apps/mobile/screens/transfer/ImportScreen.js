@@ -38,7 +38,7 @@ export function ImportScreen() {
           {errorMessage}
         </Callout>
       )}
-      <ImportIntro />
+      <ImportIntro onChooseFile={chooseFile} />
     </Screen>
   );
 }

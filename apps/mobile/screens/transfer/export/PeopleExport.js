@@ -4,9 +4,9 @@ import {
   AppButton,
   AppText,
   ButtonRow,
-  ChoiceChips,
   Panel,
   SectionHeading,
+  SelectField,
   SwitchRow,
 } from '@callboard/ui';
 import { useState } from 'react';
@@ -15,7 +15,7 @@ import { useExports } from '../../../lib/useExports';
 import { usePeople } from '../../../lib/useRoster';
 import { useTask } from '../../../lib/useTask';
 
-const KIND_OPTIONS = toOptions({ all: 'All', ...PERSON_KIND_LABELS });
+const KIND_OPTIONS = toOptions({ all: 'Everyone', ...PERSON_KIND_LABELS });
 
 function FormatButton({ label, ...options }) {
   const { exportPeople } = useExports();
@@ -39,7 +39,7 @@ export function PeopleExport() {
         <AppText variant="caption" color="textSecondary">
           CSV opens in a spreadsheet, and vCard in an address book.
         </AppText>
-        <ChoiceChips
+        <SelectField
           label="Kind of person"
           options={KIND_OPTIONS}
           value={kind}

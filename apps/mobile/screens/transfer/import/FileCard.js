@@ -9,12 +9,7 @@ import {
   Touchable,
 } from '@callboard/ui';
 import { View } from 'react-native';
-
-const SOURCE_ICONS = {
-  table: 'table-large',
-  cards: 'card-account-phone-outline',
-  calendar: 'calendar-import',
-};
+import { SOURCE_TYPES } from './sourceTypes';
 
 /** The file's name, and how many of its records are new, already here and left out. */
 export function FileCard({ file, preview, onOpenList, onChooseFile }) {
@@ -33,7 +28,7 @@ export function FileCard({ file, preview, onOpenList, onChooseFile }) {
     <Panel style={styles.card}>
       <ItemRow
         flush
-        icon={SOURCE_ICONS[file.source.type]}
+        icon={SOURCE_TYPES[file.source.type].icon}
         title={file.name}
         subtitle="Nothing is added yet"
         numberOfLines={2}

@@ -1,6 +1,6 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
-import { AppText, ChoiceChips, Panel, SectionHeading } from '@callboard/ui';
-import { View } from 'react-native';
+import { AppText, ChoiceChips, Panel, SectionHeading, spacing, Tag } from '@callboard/ui';
+import { StyleSheet, View } from 'react-native';
 import { useEventTypes } from '../../../components/eventTypes/useEventTypes';
 import { toOptions } from '../../../lib/toOptions';
 import { ColumnSection } from './ColumnSection';
@@ -9,14 +9,17 @@ const KIND_OPTIONS = toOptions(PERSON_KIND_LABELS);
 
 function ChoiceCard({ title, description, ...choiceProps }) {
   return (
-    <Panel>
-      <View>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {description}
+    <Panel style={styles.card}>
+      <View style={styles.titleRow}>
+        <AppText variant="bodyStrong" style={styles.title}>
+          {title}
         </AppText>
-        <ChoiceChips label={title} {...choiceProps} />
+        {choiceProps.value === undefined && <Tag tone="warning" label="Needs an answer" />}
       </View>
+      <AppText variant="caption" color="textSecondary">
+        {description}
+      </AppText>
+      <ChoiceChips label={title} {...choiceProps} />
     </Panel>
   );
 }
@@ -69,3 +72,15 @@ export function ImportChoices({ preview, choices, onChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingBottom: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: spacing.xl,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

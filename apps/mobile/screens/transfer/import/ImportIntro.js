@@ -1,8 +1,12 @@
 import { AppText, ItemRow, Panel } from '@callboard/ui';
 import { useCan } from '../../../context/agency';
+import { SOURCE_TYPES } from './sourceTypes';
 
-export function ImportIntro() {
+export function ImportIntro({ onChooseFile }) {
   const can = useCan();
+  const sourceTypes = Object.values(SOURCE_TYPES).filter(({ collection }) =>
+    can('create', collection),
+  );
   return (
     <>
       <AppText role="heading" aria-level={2} variant="title">
@@ -13,27 +17,15 @@ export function ImportIntro() {
         notified.
       </AppText>
       <Panel divided>
-        {can('create', 'people') && (
+        {sourceTypes.map(({ icon, title, subtitle }) => (
           <ItemRow
-            icon="table-large"
-            title="People from a spreadsheet"
-            subtitle="Excel or CSV, also from Numbers, Google Contacts and Outlook"
+            key={title}
+            icon={icon}
+            title={title}
+            subtitle={subtitle}
+            onPress={onChooseFile}
           />
-        )}
-        {can('create', 'people') && (
-          <ItemRow
-            icon="card-account-phone-outline"
-            title="People from contacts"
-            subtitle="A vCard (.vcf) from an iPhone, Android or Outlook"
-          />
-        )}
-        {can('create', 'events') && (
-          <ItemRow
-            icon="calendar-import"
-            title="Events from a calendar"
-            subtitle="An .ics or .zip from Google, Apple or Outlook. Import people first, so that guests link to them by e-mail."
-          />
-        )}
+        ))}
       </Panel>
     </>
   );

@@ -49,7 +49,7 @@ export async function createEventMatcher(events, occurrences, signal) {
       events.get(id) ??
       eventsByImportUid.get(values.importUid) ??
       eventsByContent.get(getContentKey(values))?.find((event) => isSameBooking(event, values));
-    if (match) return { duplicateOf: `In the schedule as ${match.title}` };
+    if (match) return { duplicateOf: `Matches ${match.title}, which stays unchanged` };
     if (positionsById.has(id)) return { duplicateOf: `Same as ${positionsById.get(id).label}` };
     positionsById.set(id, position);
     return { id };

@@ -100,6 +100,7 @@ for (const csv of [
   'Name,Surname\nZoë,Lund',
   'Name,Surname\nZoë Lund,Lund',
   'Nom;Prénom\nLund;Zoë',
+  'Client,First name,Last name\nHarbor,Zoë,Lund',
   'Model,Agent\nZoë Lund,Alex',
 ]) {
   test(`joins the name in ${JSON.stringify(csv)}`, async () => {

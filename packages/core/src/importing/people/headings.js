@@ -17,16 +17,19 @@ const HEADING_RULES = [
   ],
   [
     'fullName',
-    '(model|talent|artist|client|contact|person|staff)s?(full)?name|model|talent|artist|person',
+    '(model|talent|artist|contact|person|staff)s?(full)?name|model|talent|artist|person',
   ],
-  ['fullName', 'client|contactperson|models|talents|clients'],
+  ['fullName', 'contactperson|models|talents'],
   ['firstName', '(first|given|fore|christian|f)names?|first|prenom|vorname|voornaam|fornamn|imie'],
   ['middleName', '(middle|additional)names?|middle|weiterevornamen'],
   [
     'lastName',
     '(last|family|sur|second|l)names?|last|nomdefamille|nachname|familienname|cognome|apellidos?|sobrenome|achternaam|efternamn|nazwisko',
   ],
-  ['company', '(company|organi[sz]ation\\d?|business|brand)(name)?|firma|societe|azienda|empresa'],
+  [
+    'company',
+    '(company|organi[sz]ation\\d?|business|brand|clients?)(name)?|firma|societe|azienda|empresa',
+  ],
   ['kind', 'kind|(person|contact)?type|category|role|tipo|typ'],
   [
     'phone',

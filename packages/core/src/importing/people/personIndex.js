@@ -49,11 +49,13 @@ export function createPersonIndex() {
     },
 
     /** Finds a namesake whose e-mail and phone, where both have one, do not differ. */
-    findCompatible({ keys }) {
-      return listCandidates(entriesByName, keys.name).find((other) =>
-        ['email', 'phone'].every(
-          (key) => !keys[key] || !other.keys[key] || keys[key] === other.keys[key],
-        ),
+    findCompatible({ keys }, excludedIds) {
+      return listCandidates(entriesByName, keys.name).find(
+        (other) =>
+          !excludedIds.has(other.person.id) &&
+          ['email', 'phone'].every(
+            (key) => !keys[key] || !other.keys[key] || keys[key] === other.keys[key],
+          ),
       );
     },
 

@@ -22,22 +22,27 @@ export async function createPersonMatcher(people, signal) {
   );
   const fileIndex = createPersonIndex();
   const positionsById = new Map();
+  // By name alone a person matches one row only, or a second Anna would be lost.
+  const matchedIds = new Set();
 
   return function matchPerson(values, position) {
     const entry = { ...createIndexEntry(values), position };
-    const agencyMatch = agencyIndex.findByContact(entry) ?? agencyIndex.findCompatible(entry);
-    if (agencyMatch) return { duplicateOf: `In People as ${agencyMatch.person.fullName}` };
-
     // A board can list two Annas with no contact details, so there every value tells rows apart.
     const hasContact = entry.keys.email || entry.keys.phone;
     const baseId = hashRecordId(JSON.stringify(hasContact ? Object.values(entry.keys) : values));
     const id = findAvailableId(baseId, (candidateId) => people.get(candidateId)?.deleted);
-    if (people.has(id)) return { duplicateOf: `In People as ${people.get(id).fullName}` };
     const earlierPosition = positionsById.get(id) ?? fileIndex.findByContact(entry)?.position;
     if (earlierPosition) return { duplicateOf: `Same as ${earlierPosition.label}` };
-
     fileIndex.addEntry(entry);
     positionsById.set(id, position);
+
+    const match =
+      people.get(id) ??
+      (agencyIndex.findByContact(entry) ?? agencyIndex.findCompatible(entry, matchedIds))?.person;
+    if (match) {
+      matchedIds.add(match.id);
+      return { duplicateOf: `Matches ${match.fullName}, who stays unchanged` };
+    }
     return { id, warning: getSimilarityWarning(agencyIndex, entry) };
   };
 }

@@ -28,6 +28,14 @@ test('adds namesakes whose rows differ', async () => {
   assert.equal(new Set(records.map(({ id }) => id)).size, 3);
 });
 
+test('matches a person to only one of two namesakes', async () => {
+  const { values } = await previewFile(ROSTER, { people: [ZOE, { id: 'anna', fullName: 'Anna' }] });
+  assert.deepEqual(
+    values.map(({ sizes }) => sizes),
+    [{ height_cm: 180 }],
+  );
+});
+
 test('adds a repeated row once', async () => {
   const { duplicates } = await previewFile(`${ROSTER}Anna,,,175\n`);
   assert.deepEqual(
