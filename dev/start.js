@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { formatDemoLogins, seedDemoAgencyOnce } from './demo/index.js';
 import { getAddresses, LOOPBACK_HOST, PORT_OFFSETS } from './stack/addresses.js';
 import { startBackend } from './stack/backend.js';
-import { prebuildWebBundle, startMetro } from './stack/expo.js';
+import { fetchWebBundle, startMetro } from './stack/expo.js';
 import { resolveFromRoot } from './stack/paths.js';
 import { assertPortsFree } from './stack/prerequisites.js';
 import { runScript } from './stack/runScript.js';
@@ -40,7 +40,7 @@ await runScript(async (onExit) => {
   );
   watchPasswordResets({ authUrl: addresses.urls.auth, onMessage: printMessage }, onExit);
   const metro = await startMetro({ addresses, isLan: flags.lan }, onExit);
-  await Promise.all([seedDemoAgencyOnce(addresses), prebuildWebBundle(addresses.urls.web)]);
+  await Promise.all([seedDemoAgencyOnce(addresses), fetchWebBundle(addresses.urls.web)]);
 
   console.log(`\nCallboard is ready at ${addresses.urls.web}\n\n${formatDemoLogins()}\n`);
   console.log('Mail, SMS and pushes are printed here. Ctrl-C saves the data and stops everything.');

@@ -40,11 +40,12 @@ export async function startMetro({ addresses: { ports, urls }, isLan }, onExit) 
   return { exited: expo.then(({ exitCode }) => exitCode ?? 1) };
 }
 
-/** Requests the web bundle once, so that the first page load does not wait for Metro. */
-export async function prebuildWebBundle(webUrl) {
+/** Resolves with `{ ok, text }`. Metro builds the bundle at its first request. */
+export async function fetchWebBundle(webUrl) {
   const html = await (await fetch(webUrl, { headers: { accept: 'text/html' } })).text();
   const [, bundlePath] = html.match(/<script src="([^"]+)"/);
-  await (await fetch(new URL(bundlePath, webUrl))).arrayBuffer();
+  const response = await fetch(new URL(bundlePath, webUrl));
+  return { ok: response.ok, text: await response.text() };
 }
 
 /** Exports a minified web build of the Expo project in `projectDirectory`. */

@@ -12,6 +12,7 @@ process.env.CALLBOARD_RUN_ID ??= String(process.pid);
 export default defineConfig({
   testMatch: '*.spec.js',
   outputDir: resolveFromRoot('test-results', process.env.CALLBOARD_RUN_ID),
+  globalSetup: './support/globalSetup.js',
   reporter: 'list',
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
