@@ -25,15 +25,21 @@ export function ConflictCallout({ event, conflict: { personId, severity, other }
   const isDateImplied = new Set(dayKeys).size === 1 && !interval.allDay;
   const timeText = isDateImplied ? formatTime(interval.start) : formatInterval(interval);
 
+  const prefix = `${subject} also ${other.state === 'option' ? 'on option for' : 'on'} `;
+  const { title } = other.event;
   const callout = (
     <Callout tone={severity}>
-      {`${subject} also ${other.state === 'option' ? 'on option for' : 'on'} `}
-      <Text style={[styles.title, onOpenEvent && styles.link]}>{other.event.title}</Text>
+      {prefix}
+      <Text style={[styles.title, onOpenEvent && styles.link]}>{title}</Text>
       {`, ${timeText}`}
     </Callout>
   );
   if (!onOpenEvent) return callout;
-  return <Touchable onPress={() => onOpenEvent(other.id)}>{callout}</Touchable>;
+  return (
+    <Touchable aria-label={`${prefix}${title}, ${timeText}`} onPress={() => onOpenEvent(other.id)}>
+      {callout}
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({

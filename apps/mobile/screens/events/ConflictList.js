@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScheduleQuery } from '../../context/schedule';
 import { ConflictCallout } from './ConflictCallout';
-import { useScheduleCoverage } from './useScheduleCoverage';
+import { useScheduleCoverage } from '../../lib/useScheduleCoverage';
 
 const COLLAPSED_COUNT = 3;
 const COVERAGE_MESSAGES = {

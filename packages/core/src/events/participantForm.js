@@ -3,7 +3,7 @@ import { participantSchema } from '../records/index.js';
 import { createTrimmedSchema } from './eventForm.js';
 import { getDurationMin } from './eventTimes.js';
 import { withBooking } from './participants.js';
-import { createSlotSchema, toSlotInputs } from './slots.js';
+import { createSlotSchema, isSlotInside, toSlotInputs } from './slots.js';
 
 const DEFAULT_SLOT_MINUTES = 30;
 
@@ -12,7 +12,15 @@ const DEFAULT_SLOT_MINUTES = 30;
 export function toParticipantFormValues({ label, booking, slot }, event) {
   if (!event) return { label, booking };
   const defaultSlot = { durationMin: Math.min(DEFAULT_SLOT_MINUTES, getDurationMin(event)) };
-  return { label, booking, hasSlot: slot !== null, slot: toSlotInputs(event, slot ?? defaultSlot) };
+  // A time picker cannot change the date, so a slot that starts outside the event starts over.
+  const startsInside = slot && isSlotInside(event, { ...slot, durationMin: 1 });
+  const offsetMin = startsInside ? slot.offsetMin : null;
+  return {
+    label,
+    booking,
+    hasSlot: slot !== null,
+    slot: toSlotInputs(event, { ...defaultSlot, ...slot, offsetMin }),
+  };
 }
 
 /** Converts the form's values to the edited `entry`. */

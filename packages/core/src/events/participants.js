@@ -74,11 +74,11 @@ export function getRemovedPersonIds(before, after) {
   );
 }
 
-/** Lists the people whose option a save confirms. */
+/** Lists the people whom a save confirms after an option or a release. */
 export function getConfirmedPersonIds(before, after) {
   return Object.keys(before.participants).filter(
     (personId) =>
-      before.participants[personId].booking === 'option' &&
+      before.participants[personId].booking !== 'confirmed' &&
       after.participants[personId]?.booking === 'confirmed',
   );
 }

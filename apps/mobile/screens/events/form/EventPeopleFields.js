@@ -1,6 +1,6 @@
 import { hasValidTimes, sortParticipantIds } from '@callboard/core/events';
 import { isOnEvent } from '@callboard/core/records';
-import { getAvailability } from '@callboard/core/schedule';
+import { getAvailability, getParticipantInterval } from '@callboard/core/schedule';
 import { AppButton } from '@callboard/ui';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -27,7 +27,7 @@ function useDraftEvent(control, { id, createdAt }) {
 
 function PersonAvailability({ personId, event, isScheduleComplete }) {
   const availability = useScheduleQuery(
-    (index) => getAvailability(index, personId, event, event.id),
+    (index) => getAvailability(index, personId, getParticipantInterval(event, personId), event.id),
     [personId, event],
   );
   return <AvailabilityTag availability={availability} isScheduleComplete={isScheduleComplete} />;
