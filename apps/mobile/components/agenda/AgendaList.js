@@ -29,7 +29,10 @@ const DayHeading = memo(function DayHeading({ dayKey, isPast }) {
 /** `days` is `[{dayKey, eventIds, isPast?}]`. A new `resetKey` scrolls back to the top. */
 export function AgendaList({ days, personId, resetKey, header, emptyState, footer, onEndReached }) {
   const listRef = useRef(null);
+  const resetKeyRef = useRef(resetKey);
   useEffect(() => {
+    if (resetKeyRef.current === resetKey) return;
+    resetKeyRef.current = resetKey;
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
 

@@ -2,6 +2,7 @@ import { formatRank } from '@callboard/core/schedule';
 import { Tag } from '@callboard/ui';
 import { useIsPending } from '../../context/agency';
 import { EventStatusTag } from '../EventStatusTag';
+import { PendingTag } from '../PendingTag';
 
 /** "Confirmed" is the default state, so any other tag replaces it. */
 export function EventTags({ event, severity, optionRank }) {
@@ -9,7 +10,7 @@ export function EventTags({ event, severity, optionRank }) {
   const hasOtherTag = isPending || severity !== null || optionRank !== null;
   return (
     <>
-      {isPending && <Tag label="Waiting to sync" icon="cloud-upload-outline" />}
+      {isPending && <PendingTag />}
       {optionRank !== null && <Tag label={`${formatRank(optionRank)} option`} tone="primary" />}
       {severity !== null && <Tag label="Conflict" icon="alert" tone={severity} />}
       {(event.status !== 'confirmed' || !hasOtherTag) && <EventStatusTag status={event.status} />}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useCan } from '../../context/agency';
 
-const DEFAULT_START_HOUR = 9;
+export const DEFAULT_START_HOUR = 9;
 
 /** Returns stable navigation callbacks. `createEvent` is null if the account may not create events. */
 export function useScheduleActions() {

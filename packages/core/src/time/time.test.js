@@ -125,3 +125,8 @@ test('formatInterval uses the dates and times of the given time zone', () => {
   assert.equal(formatInterval(interval), 'Thu 14 Jan, 22:00 – Fri 15 Jan, 02:00');
   assert.equal(formatInterval(interval, 'America/New_York'), 'Thu 14 Jan, 16:00–20:00');
 });
+
+test('the 12-hour clock calls midnight 12 AM and noon 12 PM', () => {
+  const { formatHour } = createTimeFormat({ uses24HourClock: false });
+  assert.deepEqual([0, 11, 12, 23].map(formatHour), ['12 AM', '11 AM', '12 PM', '11 PM']);
+});

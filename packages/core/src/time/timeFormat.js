@@ -11,10 +11,19 @@ import {
 import { getMonthStart } from './months.js';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const MAX_CACHED_DAY_COUNT = 2000;
 
-/** Formats a date with a moment `pattern`. */
+const formattedDays = new Map();
+const padNumber = (number) => String(number).padStart(2, '0');
+
+/** Formats a date with a moment `pattern`. Results are cached, because every cell and block asks. */
 export function formatDayKey(dayKey, pattern) {
-  return moment.utc(getUtcDayStart(dayKey)).format(pattern);
+  const cacheKey = dayKey + pattern;
+  if (!formattedDays.has(cacheKey)) {
+    if (formattedDays.size >= MAX_CACHED_DAY_COUNT) formattedDays.clear();
+    formattedDays.set(cacheKey, moment.utc(getUtcDayStart(dayKey)).format(pattern));
+  }
+  return formattedDays.get(cacheKey);
 }
 
 function formatWithOptionalYear(dayKey, pattern) {
@@ -59,12 +68,24 @@ export function formatRelativeDay(dayKey, today) {
 
 /** Returns the formatters that depend on the 12/24-hour setting. They use the device's time zone. */
 export function createTimeFormat({ uses24HourClock }) {
-  const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm A';
-  const formatTime = (time) => moment(time).format(timePattern);
-  const formatHour = (hour) => moment.utc(hour * HOUR_MS).format(uses24HourClock ? 'HH:mm' : 'h A');
+  function formatClock(hour, minute) {
+    if (uses24HourClock) return `${padNumber(hour)}:${padNumber(minute)}`;
+    return `${hour % 12 || 12}:${padNumber(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
+  }
+
+  function formatTime(time) {
+    const date = new Date(time);
+    return formatClock(date.getHours(), date.getMinutes());
+  }
+
+  function formatZonedTime(time, timeZone) {
+    if (!timeZone) return formatTime(time);
+    const wallDate = new Date(toWallTime(time, timeZone));
+    return formatClock(wallDate.getUTCHours(), wallDate.getUTCMinutes());
+  }
+
+  const formatHour = (hour) => formatClock(hour, 0).replace(':00 ', ' ');
   const formatDateTime = (time) => `${formatDay(getDayKey(time))}, ${formatTime(time)}`;
-  const formatZonedTime = (time, timeZone) =>
-    timeZone ? moment.utc(toWallTime(time, timeZone)).format(timePattern) : formatTime(time);
 
   /** "10:00–13:00", on the clocks of `timeZone` if one is given. */
   function formatTimeRange({ start, end, allDay }, timeZone = null) {

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-const PRERENDER_DELAY_MS = 150;
+const PRERENDER_DELAY_MS = 100;
 
 /** Keeps each of `pages` that is already mounted in its slot, and gives the others the free slots. */
 function assignSlots(slots, pages) {

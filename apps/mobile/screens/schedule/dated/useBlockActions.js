@@ -1,17 +1,23 @@
+import { addDays } from '@callboard/core/time';
 import { useMemo, useState } from 'react';
 import { useScheduleActions } from '../useScheduleActions';
 import { EntrySheet } from './EntrySheet';
 
-/** Adds `showEntries(title, entries)` to the schedule actions. The caller renders `entrySheet`. */
-export function useBlockActions() {
+/** Extends the schedule actions for a timeline. The caller renders `entrySheet`. */
+export function useBlockActions(dayNavigation) {
   const scheduleActions = useScheduleActions();
   const [sheetProps, setSheetProps] = useState(null);
   const actions = useMemo(
     () => ({
       ...scheduleActions,
       showEntries: (title, entries) => setSheetProps({ title, entries }),
+      createEventOnPage: ({ dayOffset = 0, ...options }) =>
+        scheduleActions.createEvent({
+          day: addDays(dayNavigation.getDay(), dayOffset),
+          ...options,
+        }),
     }),
-    [scheduleActions],
+    [scheduleActions, dayNavigation],
   );
   const entrySheet = sheetProps && (
     <EntrySheet {...sheetProps} onOpen={actions.openEntry} onDismiss={() => setSheetProps(null)} />

@@ -16,7 +16,7 @@ import { WeekStrip } from './WeekStrip';
 
 export function PlannerView({ day, personId, onDayChange }) {
   const dayNavigation = useDayNavigation(day, addDays, onDayChange);
-  const { actions, entrySheet } = useBlockActions();
+  const { actions, entrySheet } = useBlockActions(dayNavigation);
   const metrics = usePlannerMetrics();
   const index = useScheduleIndex();
   const [initialHour] = useState(() =>

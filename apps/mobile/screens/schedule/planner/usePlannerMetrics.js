@@ -16,12 +16,13 @@ export function usePlannerMetrics() {
   return useMemo(() => {
     const gutterWidth = Math.round(GUTTER_WIDTH * fontScale);
     const dayWidth = paneWidth - gutterWidth - spacing.sm;
+    const hourHeight = HOUR_HEIGHT * fontScale;
     return {
       fontScale,
       gutterWidth,
       dayWidth,
-      hourHeight: HOUR_HEIGHT * fontScale,
-      minuteHeight: (HOUR_HEIGHT * fontScale) / 60,
+      hourHeight,
+      minuteHeight: hourHeight / 60,
       minMinutes: MIN_BLOCK_MINUTES,
       maxLaneCount: Math.max(2, Math.floor(dayWidth / (MIN_LANE_WIDTH * fontScale))),
     };

@@ -21,7 +21,7 @@ export function ConflictBadge({ personId, personName, span, metrics, actions }) 
     <Touchable
       aria-label={`${title}: ${bookings.length} bookings`}
       onPress={() => actions.showEntries(title, bookings)}
-      style={[styles.target, metrics.hasAvatars && styles.underName]}
+      style={[styles.target, metrics.hasAvatars && styles.underName, { width: metrics.nameWidth }]}
     >
       <Tag label={String(bookings.length)} icon={icon} tone={severity} />
     </Touchable>

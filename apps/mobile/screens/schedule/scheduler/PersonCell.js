@@ -9,7 +9,7 @@ export const PersonCell = memo(function PersonCell({ personId, personName, metri
     <Touchable
       aria-label={personName}
       onPress={() => actions.openPerson(personId)}
-      style={styles.cell}
+      style={[styles.cell, { width: metrics.nameWidth }]}
     >
       {metrics.hasAvatars && <PersonAvatar personId={personId} size={30} />}
       <AppText variant="captionStrong" numberOfLines={2} style={styles.name}>

@@ -16,11 +16,9 @@ export const SchedulerRow = memo(function SchedulerRow(props) {
   const cellProps = { personId, personName, metrics, actions };
   return (
     <View role="listitem" style={[styles.row, { height }]}>
-      <View style={{ width: metrics.nameWidth }}>
-        <PersonCell {...cellProps} />
-        {blocks.length > 1 && <ConflictBadge span={span} {...cellProps} />}
-      </View>
-      {actions.createEvent && <FreeCells firstDay={span.firstDay} {...cellProps} />}
+      <PersonCell {...cellProps} />
+      {blocks.length > 1 && <ConflictBadge span={span} {...cellProps} />}
+      {actions.createEvent && <FreeCells {...cellProps} />}
       {blocks.map((block, position) => (
         // Positional keys let a recycled page reuse its views.
         <SchedulerBlock key={position} block={block} {...cellProps} />
@@ -30,5 +28,5 @@ export const SchedulerRow = memo(function SchedulerRow(props) {
 }, isEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.line },
+  row: { borderBottomWidth: 1, borderBottomColor: colors.line },
 }));

@@ -24,7 +24,7 @@ export function SchedulerView({ day, personId, onDayChange }) {
   const [isBookedOnly, setIsBookedOnly] = usePreference('schedulerBookedOnly', false);
   const shiftSpan = useCallback((dayKey, step) => addDays(dayKey, step * dayCount), [dayCount]);
   const dayNavigation = useDayNavigation(day, shiftSpan, onDayChange);
-  const { actions, entrySheet } = useBlockActions();
+  const { actions, entrySheet } = useBlockActions(dayNavigation);
   const metrics = useSchedulerMetrics(dayCount);
   const personIds = useRowPersonIds(personId);
   const filterKey = `${personId} ${isBookedOnly}`;
