@@ -20,9 +20,10 @@ test('Desk: the call finds who is free, sends their cards and holds two, offline
   await addTalent('Mei Kuroda', 175);
   await addTalent('Sofia Nyberg', 182);
   await agency.addEvent({ title: 'Denim campaign', people: [await addTalent('Noor Aziz', 180)] });
-  await signIn(page, agency.admin);
-  await expect(getVisibleText(page, 'Denim campaign')).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  // The count of free talents appears once the first sync is complete.
+  await signIn(page, agency.admin, '/who-is-free');
+  await expect(getVisibleText(page, '4 free of 4 talents')).toBeVisible();
+  await getButton(page, 'Back').click();
   await context.setOffline(true);
   let tapCount = 0;
   async function tap(locator) {

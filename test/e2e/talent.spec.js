@@ -3,7 +3,7 @@ import { createParticipant } from '@callboard/core/records';
 import { readDeviceStorage } from './support/connection.js';
 import { expect, signIn, test } from './support/index.js';
 import { readInviteCode, submitJoin } from './support/invites.js';
-import { getButton, getField, getVisibleText } from './support/locators.js';
+import { getButton, getField } from './support/locators.js';
 
 test('Acceptance 9: an invited talent sees only their events, without Edit or Delete', async ({
   page,

@@ -5,7 +5,7 @@ import { useTimeFormat } from '../../lib/useTimeFormat';
 
 const COVERAGE_WARNINGS = {
   restricted: 'You cannot see every event, so these talents may have other bookings.',
-  offline: 'Needs connection to check bookings this far back.',
+  offline: 'Needs connection to check these dates.',
   invalid: 'The end must be after the start.',
 };
 
