@@ -48,9 +48,7 @@ function CardContent({ event, dayKey, personId, onPress }) {
           {event.title}
         </AppText>
         <DetailLine parts={[type.name, event.location]} />
-        {overview.hasSlot && (
-          <DetailLine parts={['Call time', `Event: ${timeFormat.formatTimeRange(event)}`]} />
-        )}
+        {overview.hasSlot && <DetailLine parts={['Individual call time']} />}
         {isAbroad(event) && (
           <DetailLine
             parts={[

@@ -1,6 +1,7 @@
 import { formatRank } from '@callboard/core/schedule';
 import { Tag } from '@callboard/ui';
 import { useIsPending } from '../../context/agency';
+import { CONFLICT_ICONS } from '../conflictIcons';
 import { EventStatusTag } from '../EventStatusTag';
 import { PendingTag } from '../PendingTag';
 
@@ -12,7 +13,9 @@ export function EventTags({ event, severity, optionRank }) {
     <>
       {isPending && <PendingTag />}
       {optionRank !== null && <Tag label={`${formatRank(optionRank)} option`} tone="primary" />}
-      {severity !== null && <Tag label="Conflict" icon="alert" tone={severity} />}
+      {severity !== null && (
+        <Tag label="Conflict" icon={CONFLICT_ICONS[severity]} tone={severity} />
+      )}
       {(event.status !== 'confirmed' || !hasOtherTag) && <EventStatusTag status={event.status} />}
     </>
   );

@@ -1,10 +1,17 @@
 import { getShortName } from '@callboard/core/text';
-import { ToggleChip } from '@callboard/ui';
+import { IconAction, ToggleChip } from '@callboard/ui';
 import { useState } from 'react';
 import { PersonPicker } from '../../../components/PersonPicker';
+import { usePaneWidth } from '../../../navigation/usePaneWidth';
+
+// In a narrower pane, the "Everyone" chip would leave no room for the agency's name.
+const MIN_CHIP_PANE_WIDTH = 380;
 
 export function PersonFilter({ person, onChange }) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const isIconOnly = usePaneWidth() < MIN_CHIP_PANE_WIDTH && !person;
+  const accessibleName = `Filter by person: ${person?.fullName ?? 'Everyone'}`;
+  const showPicker = () => setIsPickerVisible(true);
 
   function selectPerson([personId]) {
     setIsPickerVisible(false);
@@ -13,15 +20,19 @@ export function PersonFilter({ person, onChange }) {
 
   return (
     <>
-      <ToggleChip
-        label={person ? getShortName(person.fullName) : 'Everyone'}
-        aria-label={`Filter by person: ${person?.fullName ?? 'Everyone'}`}
-        icon={person ? undefined : 'account-filter-outline'}
-        selected={person ? true : undefined}
-        onPress={() => setIsPickerVisible(true)}
-        clearLabel="Clear person filter"
-        onClear={person && (() => onChange(null))}
-      />
+      {isIconOnly ? (
+        <IconAction icon="account-filter-outline" label={accessibleName} onPress={showPicker} />
+      ) : (
+        <ToggleChip
+          label={person ? getShortName(person.fullName) : 'Everyone'}
+          aria-label={accessibleName}
+          icon={person ? undefined : 'account-filter-outline'}
+          selected={person ? true : undefined}
+          onPress={showPicker}
+          clearLabel="Clear person filter"
+          onClear={person && (() => onChange(null))}
+        />
+      )}
       <PersonPicker
         visible={isPickerVisible}
         title="Filter by person"

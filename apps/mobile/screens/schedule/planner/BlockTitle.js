@@ -1,14 +1,12 @@
 import { AppText, Icon, useAppTheme } from '@callboard/ui';
 import { StyleSheet } from 'react-native';
+import { CONFLICT_ICONS } from '../../../components/conflictIcons';
 
 /** `appearance` comes from useEntryAppearance. */
 export function BlockTitle({ appearance, lineCount }) {
   const { colors, tones } = useAppTheme();
   const { title, status, statusIcon, severity, tint } = appearance;
-  const conflictIcon =
-    severity === 'error'
-      ? { name: 'alert', color: colors.error }
-      : { name: 'alert-outline', color: tones.warning.text };
+  const conflictColor = severity === 'error' ? colors.error : tones.warning.text;
   return (
     <AppText
       variant="captionStrong"
@@ -16,9 +14,9 @@ export function BlockTitle({ appearance, lineCount }) {
       numberOfLines={lineCount}
       style={status === 'cancelled' && styles.cancelled}
     >
-      {severity && <Icon size={14} {...conflictIcon} />}
+      {severity && <Icon name={CONFLICT_ICONS[severity]} size={14} color={conflictColor} />}
       {statusIcon && <Icon name={statusIcon} size={14} color={tint.text} />}
-      {severity || statusIcon ? ` ${title}` : title}
+      {severity || statusIcon ? `\u00A0${title}` : title}
     </AppText>
   );
 }

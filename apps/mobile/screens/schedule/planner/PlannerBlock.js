@@ -11,6 +11,8 @@ import { useEntryAppearance } from '../dated/useEntryAppearance';
 import { BlockTitle } from './BlockTitle';
 
 const MAX_NAME_COUNT = 4;
+// Without this mark, a name in a right-to-left script reverses the times beside it.
+const LEFT_TO_RIGHT_MARK = '\u200E';
 const LINE_HEIGHT = (typography.captionStrong.lineHeight + typography.small.lineHeight) / 2;
 
 function formatNames(names) {
@@ -45,7 +47,7 @@ function EntryBlock({ entry, frame, fontScale, actions }) {
       {bookOut && <Hatching />}
       <BlockTitle appearance={appearance} lineCount={titleLineCount} />
       <AppText variant="small" color={tint.text} numberOfLines={detailLineCount}>
-        {details.join(details.length > detailLineCount ? ' · ' : '\n')}
+        {LEFT_TO_RIGHT_MARK + details.join(details.length > detailLineCount ? ' · ' : '\n')}
       </AppText>
     </Touchable>
   );

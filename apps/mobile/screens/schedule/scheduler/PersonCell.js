@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingRight: spacing.xxs,
   },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });
