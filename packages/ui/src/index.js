@@ -36,3 +36,4 @@ export * from './fields/formFields';
 export { ConfirmProvider, useConfirm } from './overlays/ConfirmProvider';
 export { SnackbarProvider, useSnackbar } from './overlays/SnackbarProvider';
 export { Overlay } from './overlays/Overlay';
+export { readClockSettings } from './fields/dateTime/clockSettings';

@@ -1,8 +1,8 @@
-import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { IconAction } from '../../controls/IconAction';
 import { FieldButton } from '../FieldButton';
 import { FieldFrame } from '../FieldFrame';
+import { readClockSettings } from './clockSettings';
 import { formatFieldValue, isEmptyValue, toFieldValue, toMoment } from './dateTimeValue';
 import { SystemPicker } from './SystemPicker';
 
@@ -18,9 +18,8 @@ export function DateTimeField({
   ref,
   ...frameProps
 }) {
-  const [{ uses24hourClock, firstWeekday }] = useCalendars();
+  const [{ uses24HourClock: is24Hour, firstWeekday }] = useState(readClockSettings);
   const [isOpen, setIsOpen] = useState(false);
-  const is24Hour = uses24hourClock ?? true;
   const hasValue = !isEmptyValue(value);
 
   function confirmDate(date) {
@@ -54,8 +53,7 @@ export function DateTimeField({
           initialDate={toMoment(value, { utc }).toDate()}
           timeZoneName={utc ? 'UTC' : undefined}
           is24Hour={is24Hour}
-          // expo-localization counts weekdays from 1, the picker from 0.
-          firstDayOfWeek={firstWeekday ? firstWeekday - 1 : undefined}
+          firstDayOfWeek={firstWeekday}
           onConfirm={confirmDate}
           onCancel={() => setIsOpen(false)}
         />

@@ -6,10 +6,8 @@ import { AppText } from '../../display/AppText';
 import { spacing, TOUCH_TARGET, typography } from '../../theme/scales';
 import { useAppTheme } from '../../theme/themeContext';
 import { FieldFrame, fieldStyles } from '../FieldFrame';
+import { readClockSettings } from './clockSettings';
 import { formatFieldValue, isEmptyValue, toFieldValue, toMoment } from './dateTimeValue';
-
-const IS_24_HOUR = !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
-  .hour12;
 
 // `max` limits the year to four digits.
 const INPUTS = {
@@ -42,14 +40,13 @@ export function DateTimeField({
   ...frameProps
 }) {
   const { dark, colors } = useAppTheme();
+  const [{ uses24HourClock: is24Hour }] = useState(readClockSettings);
   const [isFocused, setIsFocused] = useState(false);
   const [incompleteText, setIncompleteText] = useState(null);
   const { type, format, max } = INPUTS[mode];
   const hasValue = !isEmptyValue(value);
   const isClearable = clearable && hasValue && !disabled;
-  const restingText = hasValue
-    ? formatFieldValue(value, { mode, utc, is24Hour: IS_24_HOUR })
-    : 'Choose';
+  const restingText = hasValue ? formatFieldValue(value, { mode, utc, is24Hour }) : 'Choose';
 
   function handleChange({ target }) {
     const nextValue = parseInputText(target.value, value, { mode, utc });
