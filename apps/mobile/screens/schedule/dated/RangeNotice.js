@@ -1,6 +1,6 @@
 import { getDaysInterval } from '@callboard/core/time';
-import { Callout, spacing } from '@callboard/ui';
-import { StyleSheet } from 'react-native';
+import { Callout, spacing, Tag } from '@callboard/ui';
+import { StyleSheet, View } from 'react-native';
 import { useEventRange } from '../../../context/agency';
 
 /** Loads the events of the days on screen, and says so while they are missing. */
@@ -13,12 +13,21 @@ export function RangeNotice({ firstDay, dayCount }) {
       Events on these dates are not on this device yet.
     </Callout>
   ) : (
-    <Callout icon="cloud-download-outline" style={styles.notice}>
-      Loading events…
-    </Callout>
+    <View style={styles.anchor}>
+      <Tag
+        role="status"
+        tone="primary"
+        icon="cloud-download-outline"
+        label="Loading events…"
+        style={styles.floatingTag}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Loading is brief, so its tag floats instead of moving the grid under the user's finger.
+  anchor: { zIndex: 1, alignItems: 'center', pointerEvents: 'none' },
+  floatingTag: { position: 'absolute', top: spacing.sm },
   notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { suppressClick } from './suppressClick';
 
 const ACTIVATION_DISTANCE = 20;
 const PAGE_TURN_DISTANCE = 48;
@@ -14,6 +15,7 @@ export function SwipeArea({ dayNavigation, style, children }) {
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onEnd(({ translationX }, isCompleted) => {
+          suppressClick();
           if (!isCompleted || Math.abs(translationX) < PAGE_TURN_DISTANCE) return;
           if (translationX < 0) dayNavigation.showNext();
           else dayNavigation.showPrevious();
