@@ -35,7 +35,7 @@ const FIELD_LABELS = {
   visibleToTalent: 'Visible to talent',
   answer: 'Answer',
 };
-const MAP_FIELDS = ['participants', 'custom', 'sizes'];
+const MAP_FIELDS = ['participants', 'custom', 'sizes', 'attachments'];
 
 const isBlank = (value) => value === undefined || value === null || value.length === 0;
 
