@@ -6,11 +6,15 @@ async function seedBookedTalent(agency, dayOffsets) {
   const client = await agency.addPerson({ fullName: 'Harbor & Vale', kind: 'client' });
   const events = await Promise.all(
     dayOffsets.map((dayOffset, index) =>
-      agency.addEvent({
-        title: `Job ${index + 1}`,
-        start: getLocalTime(dayOffset, '10:00'),
-        people: [talent, client],
-      }),
+      agency.addEvent(
+        {
+          title: `Job ${index + 1}`,
+          start: getLocalTime(dayOffset, '10:00'),
+          people: [talent, client],
+        },
+        // A recently updated event reaches the device whatever its date.
+        { updatedAt: getLocalTime(-7, '10:00') },
+      ),
     ),
   );
   return { talent, events };

@@ -5,13 +5,12 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { createAgencyServer, renderApp } from './support';
 import { contentsByUri } from './support/memoryFileSystem';
+import { pressButton } from './support/pressButton';
 
 jest.mock('expo-file-system', () => require('./support/memoryFileSystem'));
 jest.mock('expo-image-manipulator', () => require('./support/memoryImageManipulator'));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function renderRecord(path) {
   const server = createAgencyServer();

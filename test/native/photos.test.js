@@ -4,6 +4,7 @@ import * as Linking from 'expo-linking';
 import { createAgencyServer, renderApp } from './support';
 import { contentsByUri, Paths } from './support/memoryFileSystem';
 import { readImageSize } from './support/memoryImageManipulator';
+import { pressButton } from './support/pressButton';
 
 jest.mock('expo-file-system', () => require('./support/memoryFileSystem'));
 jest.mock('expo-image-manipulator', () => require('./support/memoryImageManipulator'));
@@ -14,7 +15,6 @@ const HEIC_ASSET = { uri: 'file:///picked/IMG_0001.heic', mimeType: 'image/heic'
 let server;
 let media;
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const renderPerson = (options) => renderApp({ server, media, path: 'people/amara', ...options });
 const listStoredImages = () => [...contentsByUri.keys()].filter((uri) => uri.endsWith('/image'));
 const createPhotoKeys = (count) =>

@@ -2,8 +2,10 @@ import { PERSON_KIND_LABELS } from '@callboard/core/records';
 import { AppText, Panel, spacing, Tag } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '../../context/agency';
+import { PendingTag } from '../PendingTag';
 import { PersonAvatar } from '../PersonAvatar';
 
+const LONG_NAME_LENGTH = 32;
 const ACCOUNT_TAGS = {
   none: { label: 'No account', tone: 'neutral' },
   invited: { label: 'Invited', tone: 'warning' },
@@ -18,7 +20,12 @@ export function PersonHeaderCard({ person, children }) {
       <View style={styles.identity}>
         <PersonAvatar personId={person.id} size={80} />
         <View style={styles.text}>
-          <AppText role="heading" aria-level={2} variant="title" selectable>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant={person.fullName.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+            selectable
+          >
             {person.fullName}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -26,9 +33,7 @@ export function PersonHeaderCard({ person, children }) {
           </AppText>
           <View style={styles.tags}>
             {!person.shared && <Tag {...ACCOUNT_TAGS[person.accountState ?? 'none']} />}
-            {isPending && (
-              <Tag label="Waiting to sync" icon="cloud-upload-outline" tone="neutral" />
-            )}
+            {isPending && <PendingTag />}
           </View>
         </View>
       </View>

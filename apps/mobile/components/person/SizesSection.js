@@ -54,6 +54,12 @@ export function SizesSection({ person }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '33.33%', justifyContent: 'flex-end', paddingHorizontal: spacing.xxs },
+  // A cell widens for a long value or large text instead of breaking a word.
+  cell: {
+    minWidth: '33.33%',
+    maxWidth: '100%',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xxs,
+  },
   text: { textAlign: 'center' },
 });

@@ -1,11 +1,17 @@
-import { SIZE_DEFINITIONS } from './definitions.js';
+import { getSizeDefinition, SIZE_DEFINITIONS } from './definitions.js';
 import { formatSize } from './formatSize.js';
 import { parseSize } from './parseSize.js';
+
+/** A length field shows its unit beside the text, so the text omits the inch mark. */
+function formatInput(key, value, units) {
+  const text = formatSize(key, value, units);
+  return getSizeDefinition(key).type === 'length' ? text.replace('"', '') : text;
+}
 
 /** Returns the text of each size field of a form. */
 export function formatSizeInputs(sizes, units) {
   return Object.fromEntries(
-    SIZE_DEFINITIONS.map(({ key }) => [key, formatSize(key, sizes[key], units)]),
+    SIZE_DEFINITIONS.map(({ key }) => [key, formatInput(key, sizes[key], units)]),
   );
 }
 
@@ -17,7 +23,7 @@ export function parseSizeInputs(inputs, units, exactSizes = {}) {
   const sizes = {};
   const errors = {};
   for (const { key } of SIZE_DEFINITIONS) {
-    const isUnchanged = inputs[key] === formatSize(key, exactSizes[key], units);
+    const isUnchanged = inputs[key] === formatInput(key, exactSizes[key], units);
     const { value, error } = isUnchanged
       ? { value: exactSizes[key] }
       : parseSize(key, inputs[key], units);
