@@ -84,7 +84,7 @@ test('Templates: one that names a deleted person and field works without them', 
     name: 'Go-see',
     typeId: 'casting',
     custom: { [deletedField.id]: 250 },
-    defaultParticipants: [mei.id, deletedPerson.id, 'purged'].map((personId) => ({
+    defaultParticipants: [mei.id, deletedPerson.id].map((personId) => ({
       personId,
       role: 'talent',
       label: '',

@@ -50,7 +50,7 @@ export function ParticipantGroup({
       entry={participants[personId]}
       event={event}
       showRole={group.kinds.length > 1}
-      right={event && <BookingTag event={event} personId={personId} />}
+      tags={event && <BookingTag event={event} personId={personId} />}
       onPress={() => setEditedId(personId)}
     />
   );

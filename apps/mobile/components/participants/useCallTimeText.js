@@ -13,5 +13,5 @@ export function useCallTimeText(event, personId) {
 
   const text = `Call ${isSingleDay(event) ? formatTimeRange(interval) : formatInterval(interval)}`;
   if (!isAbroad(event)) return text;
-  return `${text} (${formatTimeRange(interval, event.timeZone)} in ${getZoneCity(event.timeZone)})`;
+  return `${text}\n${formatTimeRange(interval, event.timeZone)} in ${getZoneCity(event.timeZone)}`;
 }

@@ -70,7 +70,7 @@ export function TemplateForm({ template, event }) {
             control={control}
             name="defaultDurationMin"
             label="Duration"
-            hint="90, 1 h 30, 2 days"
+            hint="90 min or 1 h 30"
             keyboardType="numbers-and-punctuation"
             selectTextOnFocus
           />

@@ -19,7 +19,7 @@ function PersonLinkRow({ event, personId, onChange }) {
       personId={personId}
       entry={entry}
       event={event}
-      right={
+      tags={
         <>
           <BookingTag event={event} personId={personId} />
           <ReplyTag event={event} personId={personId} />

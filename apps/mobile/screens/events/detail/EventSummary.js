@@ -2,6 +2,7 @@ import { getZoneCity, isAbroad } from '@callboard/core/zones';
 import { AppText, Icon, Panel, spacing, Tag, TOUCH_TARGET, Touchable } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { EventStatusTag } from '../../../components/EventStatusTag';
+import { BookingTag } from '../../../components/participants/BookingTag';
 import { useCallTimeText } from '../../../components/participants/useCallTimeText';
 import { PendingTag } from '../../../components/PendingTag';
 import { useAccount, useIsPending, useRecord } from '../../../context/agency';
@@ -22,14 +23,18 @@ export function EventSummary({ event }) {
   const { openMaps } = useLinks();
   const eventType = useRecord('eventTypes', event.typeId);
   const isPending = useIsPending('events', event.id);
-  const ownCallTimeText = useCallTimeText(event, useAccount().personId);
+  const { personId } = useAccount();
+  const ownCallTimeText = useCallTimeText(event, personId);
+  // To a talent on option, the event's "Confirmed" would read as their own booking.
+  const isOwnOption = event.participants[personId]?.booking === 'option';
   const { title, status, location, timeZone } = event;
 
   return (
     <Panel style={styles.card}>
       <View style={styles.tags}>
         {eventType && <Tag label={eventType.name} color={eventType.color} />}
-        <EventStatusTag status={status} />
+        {isOwnOption && <BookingTag event={event} personId={personId} />}
+        {!(isOwnOption && status === 'confirmed') && <EventStatusTag status={status} />}
         {isPending && <PendingTag />}
       </View>
       <AppText
