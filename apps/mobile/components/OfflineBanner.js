@@ -4,8 +4,9 @@ import { useNetInfo } from '@react-native-community/netinfo';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSyncStatus } from '../context/agency';
+import { useIsOnline, useSyncStatus } from '../context/agency';
 import { useAuth } from '../context/auth';
+import { useUploads } from '../context/uploads';
 
 function Strip({ icon, message, tone, onPress }) {
   const { colors, tones } = useAppTheme();
@@ -30,22 +31,24 @@ function Strip({ icon, message, tone, onPress }) {
   );
 }
 
-function getOfflineMessage({ isOnline, pendingCount }) {
-  if (isOnline) return null;
-  return pendingCount > 0
-    ? `Offline. ${formatCount(pendingCount, 'change')} will sync later.`
-    : 'Offline';
+function QueueStrip() {
+  const waitingCount = useSyncStatus((status) => status.pendingCount) + useUploads().length;
+  const message =
+    waitingCount > 0
+      ? `Offline. ${formatCount(waitingCount, 'change')} will sync later.`
+      : 'Offline';
+  return <Strip icon="cloud-off-outline" message={message} />;
 }
 
 function SyncStrips() {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const offlineMessage = useSyncStatus(getOfflineMessage);
+  const isOnline = useIsOnline();
   const refusedCount = useSyncStatus((status) => status.refusedCount);
   const isUpdateRequired = useSyncStatus((status) => status.isUpdateRequired);
   return (
     <>
-      {offlineMessage && <Strip icon="cloud-off-outline" message={offlineMessage} />}
+      {!isOnline && <QueueStrip />}
       {isUpdateRequired && (
         <Strip icon="update" tone="warning" message="Update Callboard to keep syncing." />
       )}

@@ -35,6 +35,7 @@ export function Screen({ title, actions, subheader, scroll = true, footer, error
       <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
         {scroll ? (
           <ScrollView
+            style={styles.scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content, fab && styles.contentAboveFab]}
           >
@@ -63,6 +64,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { borderBottomWidth: 1, borderBottomColor: colors.line, backgroundColor: colors.surface },
   body: { flex: 1 },
+  // In a browser, focusing a field also brings its label and error into view.
+  scroller: { scrollPaddingTop: spacing.xl, scrollPaddingBottom: 2 * spacing.xxl },
   column: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

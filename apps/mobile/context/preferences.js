@@ -7,6 +7,7 @@ const usePreferenceStore = create(
   persist(() => ({}), {
     name: 'callboard.preferences',
     storage: createJSONStorage(() => AsyncStorage),
+    merge: (storedPreferences) => storedPreferences ?? {},
     skipHydration: true,
   }),
 );

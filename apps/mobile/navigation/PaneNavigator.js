@@ -5,12 +5,12 @@ import {
   getFocusedRouteNameFromRoute,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { NativeStackView } from '@react-navigation/native-stack';
 import { useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PaneProvider } from './paneContext';
 import { getPaneLayout } from './paneLayout';
 import { PaneRouter } from './PaneRouter';
+import { StackView } from './StackView';
 import { TABS } from './tabs';
 
 /**
@@ -62,7 +62,7 @@ function PaneNavigator({ initialTabName, ...navigatorProps }) {
       {isSplit && <View style={[styles.fill, detailWidth > 0 && styles.divider]}>{tabsPane}</View>}
       <View style={isSplit ? { width: detailWidth } : styles.fill}>
         <PaneProvider isSplit={isSplit} width={detailWidth}>
-          <NativeStackView
+          <StackView
             state={state}
             navigation={navigation}
             describe={describe}

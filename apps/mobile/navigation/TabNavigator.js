@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { usePane } from './paneContext';
 import { renderScreens } from './renderScreens';
+import { Scene } from './Scene';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -11,9 +11,9 @@ const Tab = createBottomTabNavigator();
 function TabScene({ routeKey, children }) {
   const isSelected = useNavigationState((state) => state.routes[state.index].key === routeKey);
   return (
-    <View style={[styles.scene, !isSelected && styles.hiddenScene]}>
+    <Scene isCovered={!isSelected}>
       <CrashBoundary>{children}</CrashBoundary>
-    </View>
+    </Scene>
   );
 }
 
@@ -30,9 +30,3 @@ export function TabNavigator({ routes }) {
     </Tab.Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  // A browser would keep a covered tab's controls in the keyboard order.
-  hiddenScene: { visibility: 'hidden' },
-});

@@ -29,7 +29,7 @@ export const routes = [
 /** Separates the routes named in `tabNames`, in that order, from those that open on the stack. */
 export function splitRoutes(tabNames) {
   return {
-    tabRoutes: tabNames.flatMap((name) => routes.filter((route) => route.name === name)),
+    tabRoutes: tabNames.map((name) => routes.find((route) => route.name === name)),
     // The empty path is left to the first tab, which is not Home for a talent.
     stackRoutes: routes.filter((route) => !tabNames.includes(route.name) && route.path !== ''),
   };

@@ -12,6 +12,9 @@ import {
 } from '../../sync/support/index.js';
 import { createMemoryAuthClient } from './memoryAuthClient';
 
+// The tab view sets state from a timer shortly after it mounts.
+const TAB_SETTLE_MS = 60;
+
 /** An in-memory server with the default event types and one admin, `server.admin`. */
 export function createAgencyServer() {
   const server = createMemoryServer();
@@ -57,6 +60,6 @@ export async function renderApp({
   Linking.getInitialURL.mockResolvedValue(`callboard://${path.replace(/^\//, '')}`);
   render(<AppRoot services={services} />);
   await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
-  await act(async () => {});
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_SETTLE_MS)));
   return { server, network, services, pushSettings };
 }

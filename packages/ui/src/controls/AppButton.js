@@ -50,7 +50,8 @@ export function AppButton({
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '100%', borderRadius: radii.xl },
-  content: { minHeight: TOUCH_TARGET + spacing.xs },
+  // Every variant has the outlined one's border, so that all are equally tall.
+  button: { maxWidth: '100%', borderWidth: 1, borderRadius: radii.xl },
+  content: { minHeight: TOUCH_TARGET + spacing.xxs },
   compactContent: { minHeight: TOUCH_TARGET },
 });

@@ -2,7 +2,12 @@ import { StyleSheet, Text } from 'react-native';
 import { typography } from '../theme/scales';
 import { createThemedStyles } from '../theme/themeContext';
 
-const variantStyles = StyleSheet.create(typography);
+// Without textAlign, a right-to-left name would move to the far side of its row.
+const variantStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(typography).map(([name, font]) => [name, { ...font, textAlign: 'left' }]),
+  ),
+);
 
 const useColorStyles = createThemedStyles(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useId, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { Touchable } from '../controls/Touchable';
@@ -8,6 +8,7 @@ import { radii, spacing, TOUCH_TARGET } from '../theme/scales';
 import { createThemedStyles } from '../theme/themeContext';
 import { FieldButton } from './FieldButton';
 import { FieldFrame } from './FieldFrame';
+import { labelEnclosingModal } from './labelEnclosingModal';
 
 const NONE_OPTION = { value: null, label: 'None' };
 const MAX_LIST_HEIGHT = 6.5 * TOUCH_TARGET;
@@ -17,10 +18,11 @@ const SelectionContext = createContext(null);
 // Replaces the library's row, which has no role or selected state.
 function OptionCell({ item: option, onLayout }) {
   const styles = useStyles();
-  const { value, selectOption } = useContext(SelectionContext);
+  const { label, value, selectOption } = useContext(SelectionContext);
   const isSelected = option.value === value;
   return (
     <Touchable
+      ref={(element) => labelEnclosingModal(element, label)}
       role="option"
       aria-selected={isSelected}
       onLayout={onLayout}
@@ -48,6 +50,7 @@ export function SelectField({
 }) {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
+  const listId = useId();
   const anchorRef = useRef(null);
   const dropdownRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -75,7 +78,7 @@ export function SelectField({
   return (
     <FieldFrame label={label} isFocused={isOpen} disabled={disabled} {...frameProps}>
       <View ref={anchorRef} collapsable={false} style={styles.anchor}>
-        <SelectionContext value={{ value, selectOption }}>
+        <SelectionContext value={{ label: accessibleName, value, selectOption }}>
           <Dropdown
             ref={dropdownRef}
             mode="auto"
@@ -92,6 +95,7 @@ export function SelectField({
             placeholder=""
             renderRightIcon={() => null}
             flatListProps={{
+              id: listId,
               role: 'listbox',
               accessibilityLabel: accessibleName,
               CellRendererComponent: OptionCell,
@@ -105,6 +109,7 @@ export function SelectField({
         ref={ref}
         role="combobox"
         aria-expanded={isOpen}
+        aria-controls={isOpen ? listId : undefined}
         label={accessibleName}
         valueText={options.find((option) => option.value === value)?.label}
         placeholder={placeholder}

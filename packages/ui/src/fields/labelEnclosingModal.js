@@ -1,0 +1,2 @@
+/** A native modal needs no accessible name. */
+export function labelEnclosingModal() {}

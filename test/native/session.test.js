@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from './support';
+import { createMemoryAuthClient } from './support/memoryAuthClient';
+
+async function pressByRole(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function readStorageText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+async function renderWithUnsentPerson() {
+  const app = await renderApp({ path: 'person-form' });
+  act(() => app.network.setOnline(false));
+  fireEvent.changeText(screen.getByLabelText(/^(Full )?name$/i), 'Unsent Person');
+  await pressByRole('button', 'Save');
+  await screen.findByRole('heading', { name: 'Unsent Person' });
+  await pressByRole('button', 'Back');
+  return app;
+}
+
+test('the app opens from the stored user while the auth SDK has not answered', async () => {
+  await renderApp({ authClient: { ...createMemoryAuthClient(), subscribe: () => () => {} } });
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('an expired sign-in keeps the queue, which is sent after signing in again', async () => {
+  const { server, network, services } = await renderWithUnsentPerson();
+
+  act(() => services.authClient.setUser(null));
+  await screen.findByText(/You were signed out/);
+  network.setOnline(true);
+  fireEvent.changeText(screen.getByLabelText('E-mail'), server.admin.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'password');
+  await pressByRole('button', 'Sign in');
+
+  await waitFor(() =>
+    expect(server.listRecords('people').map(({ fullName }) => fullName)).toContain('Unsent Person'),
+  );
+});
+
+test('declining the sign-out warning keeps the unsent edit', async () => {
+  await renderWithUnsentPerson();
+
+  await pressByRole('tab', 'Settings');
+  await pressByRole('button', 'Sign out');
+  await screen.findByText('Discard 1 unsent change?');
+  await pressByRole('button', 'Stay signed in');
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign out', disabled: false }),
+  ).toBeOnTheScreen();
+  expect(await readStorageText()).toContain('Unsent Person');
+});
+
+test('signing out leaves nothing of the account in storage', async () => {
+  await renderWithUnsentPerson();
+
+  await pressByRole('tab', 'Settings');
+  await pressByRole('button', 'Sign out');
+  await pressByRole('button', 'Discard and sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+
+  expect(await readStorageText()).not.toMatch(/Unsent Person|Alex Admin|example\.com/);
+});
+
+test('signing out removes the push token of this device', async () => {
+  const { pushSettings } = await renderApp({
+    path: 'settings',
+    push: { register: async () => 'device-token' },
+  });
+
+  await pressByRole('button', 'Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+
+  expect(pushSettings.removeToken).toHaveBeenCalledWith('device-token');
+});
