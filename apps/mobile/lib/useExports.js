@@ -47,7 +47,11 @@ export function useExports() {
       await saveFile({ name: `${title}.${extension}`, mime: MIME_TYPES[extension], content });
       showSnackbar(`Exported ${summary}`);
     } catch (error) {
-      showSnackbar(error.reason ? error.message : 'The file could not be made. Please try again.');
+      showSnackbar(
+        error.reason
+          ? error.message
+          : 'The file could not be made. Check your connection and try again.',
+      );
     }
   });
 

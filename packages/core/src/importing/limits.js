@@ -2,7 +2,7 @@ import { ImportError } from './ImportError.js';
 
 const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
-export const MAX_RECORD_COUNT = 20_000;
+const MAX_RECORD_COUNT = 20_000;
 
 export function checkFileSize(byteCount) {
   if (byteCount <= MAX_FILE_BYTES) return;
