@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@callboard/core/records';
 import { getDayKey } from '@callboard/core/time';
+import { readClockSettings } from '@callboard/ui';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { readClockSettings } from './clockSettings';
 
 const listeners = new Set();
 let snapshot = null;
