@@ -42,6 +42,14 @@ test('ranks a match at the start of a word before a match inside one', () => {
   assert.deepEqual(searchNames({ query: 'ana' }), ['Zoë Anand', 'Diana O’Brien']);
 });
 
+test('ranks by every term of the query', () => {
+  const [abbott, berg] = ['Anna Abbott', 'Anna Berg'].map((name) => createPerson(name));
+  assert.deepEqual(createRoster(() => [abbott, berg]).searchPeople({ query: 'anna b' }), [
+    berg,
+    abbott,
+  ]);
+});
+
 test('filters by kind', () => {
   assert.deepEqual(searchNames({ kinds: ['staff', 'client'] }), ['Łukasz Nowak', 'Zoë Anand']);
 });

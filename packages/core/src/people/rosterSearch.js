@@ -31,14 +31,16 @@ function filterByTerm(entries, term) {
   );
 }
 
-/** Returns the entries that match `query`. Names with a word that starts with it come first. */
+function filterByNameWordStart(entries, term) {
+  const wordStart = ` ${term}`;
+  return entries.filter(({ name }) => name.startsWith(term) || name.includes(wordStart));
+}
+
+/** Returns the entries that match `query`. Names in which each term starts a word come first. */
 export function searchEntries(entries, query) {
   const terms = getSearchTerms(query);
   if (terms.length === 0) return entries;
   const matches = terms.reduce(filterByTerm, entries);
-  const wordStart = ` ${terms[0]}`;
-  const bestMatches = matches.filter(
-    ({ name }) => name.startsWith(terms[0]) || name.includes(wordStart),
-  );
+  const bestMatches = terms.reduce(filterByNameWordStart, matches);
   return [...new Set(bestMatches.concat(matches, filterByPhone(entries, query)))];
 }
