@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@callboard/core/records';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
