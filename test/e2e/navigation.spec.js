@@ -84,6 +84,13 @@ test.describe('at a desk', () => {
     await expect(getHeading(page, 'Choose a person')).toBeVisible();
   });
 
+  test('Navigation: a person’s address opens beside People', async ({ page, agency }) => {
+    await signIn(page, agency.admin, `/people/${agency.admin.personId}`);
+
+    await expect(getHeading(page, 'Alex Admin')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'People', selected: true })).toBeVisible();
+  });
+
   test('Navigation: the side navigation asks before closing a changed form', async ({
     page,
     agency,

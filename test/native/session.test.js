@@ -4,7 +4,10 @@ import { renderApp } from './support';
 import { createMemoryAuthClient } from './support/memoryAuthClient';
 
 async function pressByRole(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 async function readStorageText() {

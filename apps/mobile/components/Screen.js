@@ -5,7 +5,7 @@ import { usePane } from '../navigation/paneContext';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 
-const MAX_CONTENT_WIDTH = 720;
+export const MAX_CONTENT_WIDTH = 720;
 
 /**
  * The frame of every screen: header, offline banner, safe areas, keyboard avoidance and footer.

@@ -5,7 +5,7 @@ import { authRoutes } from '../screens/auth/routes';
 import { mapPaths } from './buildLinkingConfig';
 import { PlainStack } from './PlainStack';
 
-const LINKING_CONFIG = { initialRouteName: 'Welcome', screens: mapPaths(authRoutes) };
+const LINKING_CONFIG = { config: { initialRouteName: 'Welcome', screens: mapPaths(authRoutes) } };
 
 function isAgencyLink(url) {
   const path = url && Linking.parse(url).path;

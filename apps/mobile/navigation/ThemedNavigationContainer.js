@@ -20,7 +20,7 @@ export function ThemedNavigationContainer({ linkingConfig, onReady, children }) 
     [dark, colors],
   );
   const linking = useMemo(
-    () => linkingConfig && { prefixes: [Linking.createURL('/')], config: linkingConfig },
+    () => linkingConfig && { prefixes: [Linking.createURL('/')], ...linkingConfig },
     [linkingConfig],
   );
 

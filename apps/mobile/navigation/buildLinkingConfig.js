@@ -1,3 +1,7 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { Dimensions } from 'react-native';
+import { getPaneLayout } from './paneLayout';
+import { isDetailOfTab } from './routes';
 import { TABS_ROUTE } from './tabs';
 
 export function mapPaths(routes) {
@@ -6,10 +10,29 @@ export function mapPaths(routes) {
   );
 }
 
+/** Selects the tab whose list belongs beside the screen that `state` opens. */
+function selectOwningTab(state, tabRoutes) {
+  const detailRoute = state?.routes[1];
+  const tab = tabRoutes.find(({ name }) => isDetailOfTab(detailRoute?.name, name));
+  if (!tab) return state;
+  return {
+    ...state,
+    routes: [{ name: TABS_ROUTE, state: { routes: [{ name: tab.name }] } }, detailRoute],
+  };
+}
+
 /** An address opens its screen above the tabs, so Back works after a reload. An unknown one opens the first tab. */
 export function buildLinkingConfig({ tabRoutes, stackRoutes }) {
   return {
-    initialRouteName: TABS_ROUTE,
-    screens: { [TABS_ROUTE]: { screens: mapPaths(tabRoutes) }, ...mapPaths(stackRoutes) },
+    config: {
+      initialRouteName: TABS_ROUTE,
+      screens: { [TABS_ROUTE]: { screens: mapPaths(tabRoutes) }, ...mapPaths(stackRoutes) },
+    },
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      return getPaneLayout(Dimensions.get('window')).isSplit
+        ? selectOwningTab(state, tabRoutes)
+        : state;
+    },
   };
 }

@@ -26,6 +26,24 @@ export const routes = [
   ...trashRoutes,
 ];
 
+const DETAIL_ROUTES_BY_TAB = {
+  People: [...peopleRoutes, ...deskRoutes],
+  Templates: templateRoutes,
+  Settings: [
+    settingsRoutes,
+    teamRoutes,
+    fieldRoutes,
+    syncRoutes,
+    transferRoutes,
+    trashRoutes,
+  ].flat(),
+};
+
+/** Whether the screen `routeName` is normally opened from the list of `tabName`. */
+export function isDetailOfTab(routeName, tabName) {
+  return DETAIL_ROUTES_BY_TAB[tabName]?.some(({ name }) => name === routeName) ?? false;
+}
+
 /** Separates the routes named in `tabNames`, in that order, from those that open on the stack. */
 export function splitRoutes(tabNames) {
   return {

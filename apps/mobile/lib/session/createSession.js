@@ -72,7 +72,7 @@ export function createSession({ authClient, api }) {
     return runAuthentication(async () => {
       const user = credentials ? await authClient.signUp(credentials) : store.getState().user;
       if (user.agencyId) {
-        await authClient.signOut();
+        await Promise.all([authClient.signOut(), setUser(null)]);
         throw new ServiceError(
           'email_in_use',
           'This e-mail already belongs to an agency. Sign in instead.',

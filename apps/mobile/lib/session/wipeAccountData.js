@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { wipeLocalData } from '../../context/agency';
 import { wipeDeviceMedia } from '../media/wipeDeviceMedia';
 import { stopNotifications } from '../push/systemNotifications';
@@ -9,5 +10,5 @@ export async function wipeAccountData({ userId, keepQueue }) {
   // Not awaited: invalidating the token needs a connection.
   stopNotifications().catch(logFailure);
   await wipeLocalData(userId, { keepQueue }).catch(logFailure);
-  if (!keepQueue) await wipeDeviceMedia(userId).catch(logFailure);
+  await (keepQueue ? Image.clearDiskCache() : wipeDeviceMedia(userId)).catch(logFailure);
 }

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UploadList } from '../../components/media/UploadList';
-import { Screen } from '../../components/Screen';
+import { MAX_CONTENT_WIDTH, Screen } from '../../components/Screen';
 import { useQueueSummary } from '../../context/agency';
 import { useUploads } from '../../context/uploads';
 import { EntryHeading } from './EntryHeading';
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   list: { paddingVertical: spacing.lg },
   row: {
     width: '100%',
-    maxWidth: 720,
+    maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,

@@ -3,8 +3,8 @@ import { useNow } from '../../lib/useNow';
 
 const STATE_TAGS = {
   active: { label: 'Active', tone: 'success' },
-  invited: { label: 'Invited', tone: 'primary' },
-  expired: { label: 'Invite expired', tone: 'warning' },
+  invited: { label: 'Invited', tone: 'warning' },
+  expired: { label: 'Invite expired', tone: 'neutral' },
   disabled: { label: 'Disabled', tone: 'error' },
 };
 

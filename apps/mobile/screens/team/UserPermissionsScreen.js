@@ -1,6 +1,14 @@
 import { isLastAdmin, isSameAccess } from '@callboard/core/accounts';
 import { canManageAccount } from '@callboard/core/permissions';
-import { AppButton, Callout, EmptyState, Panel, useSnackbar, ValueRow } from '@callboard/ui';
+import {
+  AppButton,
+  Callout,
+  EmptyState,
+  ItemRow,
+  Panel,
+  useSnackbar,
+  ValueRow,
+} from '@callboard/ui';
 import { useState } from 'react';
 import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { Screen } from '../../components/Screen';
@@ -11,6 +19,7 @@ import { useTimeFormat } from '../../lib/useTimeFormat';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { AccountActions } from './AccountActions';
 import { AccountRow } from './AccountRow';
+import { AccountStateTag } from './AccountStateTag';
 import { GrantsEditor } from './GrantsEditor';
 import { RolePanel } from './RolePanel';
 import { useAccounts } from './useAccounts';
@@ -67,7 +76,9 @@ function AccountEditor({ account, isOnlyAdmin, navigation }) {
         <AccountRow
           account={account}
           onPress={person && !person.deleted ? openPerson : undefined}
+          right={null}
         />
+        <ItemRow title="Account" right={<AccountStateTag account={account} />} />
         {account.state === 'invited' && (
           <ValueRow label="Code valid until" value={formatDateTime(account.expiresAt)} />
         )}

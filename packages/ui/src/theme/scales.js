@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { sm: 8, md: 12, lg: 16, xl: 28, full: 999 };
 
@@ -6,11 +8,14 @@ export const TOUCH_TARGET = 44;
 export const FAB_CLEARANCE = 88;
 export const DISABLED_OPACITY = 0.5;
 
+// For scripts that Inter lacks, a browser would otherwise use a serif face.
+const FALLBACK_FONTS = Platform.select({ web: ', system-ui, sans-serif', default: '' });
+
 export const fonts = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  extrabold: 'Inter_800ExtraBold',
+  regular: `Inter_400Regular${FALLBACK_FONTS}`,
+  semibold: `Inter_600SemiBold${FALLBACK_FONTS}`,
+  bold: `Inter_700Bold${FALLBACK_FONTS}`,
+  extrabold: `Inter_800ExtraBold${FALLBACK_FONTS}`,
 };
 
 export const typography = {
