@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { getOrderChanges } from '../ordering/index.js';
 import { ALL_TIME } from '../time/index.js';
 import { compareIds, createEventBooking, hasValidTimes } from './entries.js';
 
@@ -42,23 +43,23 @@ export function getNextOptionOrder(index, personId) {
   return orders.reduce((highest, order) => Math.max(highest, order), 0) + 1;
 }
 
-/**
- * Returns the writes, `[{event, optionOrder}]`, that move this option to `rank`. That is one write
- * unless its new neighbours have equal or missing orders, in which case all are renumbered.
- */
+/** Returns the writes, `[{event, optionOrder}]`, that move this option to `rank`. */
 export function planOptionReorder(index, event, personId, rank) {
-  const rivals = getRivalOptions(index, event, personId);
-  if (rivals.length === 0) return [];
-  const position = Math.min(Math.max(rank - 1, 0), rivals.length);
-  const orders = rivals.map((rival) => getOptionOrder(rival, personId));
-  const lowerOrder = orders[position - 1] ?? orders[0] - 2;
-  const upperOrder = orders[position] ?? lowerOrder + 2;
-  if (lowerOrder < upperOrder && upperOrder < LAST) {
-    return [{ event, optionOrder: (lowerOrder + upperOrder) / 2 }];
-  }
-  const firstOrder = orders[0] === LAST ? 1 : orders[0];
-  const queue = [...rivals.slice(0, position), event, ...rivals.slice(position)];
-  return queue.map((queued, offset) => ({ event: queued, optionOrder: firstOrder + offset }));
+  const queue = [event, ...getRivalOptions(index, event, personId)].sort((first, second) =>
+    compareOptions(first, second, personId),
+  );
+  // An option without an order gets one, or nothing could be moved behind it.
+  const nextOrder = getNextOptionOrder(index, personId);
+  const items = queue.map(({ participants }, position) => ({
+    id: position,
+    order: participants[personId].optionOrder ?? nextOrder + position,
+  }));
+  const toIndex = Math.min(rank, queue.length) - 1;
+  for (const change of getOrderChanges(items, queue.indexOf(event), toIndex))
+    items[change.id] = change;
+  return queue
+    .map((queued, position) => ({ event: queued, optionOrder: items[position].order }))
+    .filter((write) => write.optionOrder !== write.event.participants[personId].optionOrder);
 }
 
 /** "1st", "2nd", ... */
