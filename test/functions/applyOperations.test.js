@@ -76,8 +76,24 @@ test('a refused edit does not overtake a later one when the call is replayed', a
     buildUpdate('events', event, { title: 'Later' }),
   ];
   assert.deepEqual(await applyAs(admin, ...operations), ['deleted', 'applied', 'applied']);
-  assert.deepEqual(await applyAs(admin, ...operations), ['superseded', 'applied', 'applied']);
+  assert.deepEqual(await applyAs(admin, ...operations), ['deleted', 'applied', 'applied']);
   assert.equal((await getEvent(event)).title, 'Later');
+});
+
+test('a duplicate of a refused edit is refused after the cause is gone', async () => {
+  const event = await agency.addEvent({}, { deleted: true, deletedAt: Date.now() });
+  const edit = buildUpdate('events', event, { title: 'Runway' });
+  await applyAs(booker, edit);
+  await applyAs(admin, buildRestore('events', event.id));
+  assert.deepEqual(await applyAs(booker, edit), ['deleted']);
+  assert.deepEqual(await applyAs(booker, { ...edit, id: 'retry' }), ['applied']);
+});
+
+test('a deleted account gets no receipt', async () => {
+  const user = await agency.addUser({ role: 'staff' });
+  await callAs(user, 'deleteMyAccount');
+  assert.deepEqual(await applyAs(user, buildCreate('events')), ['account_disabled']);
+  assert.deepEqual(await agency.listRecords(`accounts/${user.id}/ops`), []);
 });
 
 test('a disabled account learns which operations were already applied', async () => {

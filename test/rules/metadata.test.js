@@ -2,6 +2,7 @@ import { describe, test } from 'node:test';
 import { serverTimestamp, Timestamp } from 'firebase/firestore';
 import {
   addMember,
+  applyAs,
   assertDenied,
   buildCreate,
   buildDelete,
@@ -60,6 +61,18 @@ test("a receipt cannot be written into a colleague's account", async () => {
   await owner.writeOperation(create);
   const receipt = { collection: 'events', recordId: create.recordId, createdAt: serverTimestamp() };
   await assertDenied(owner.mergeDocument(`accounts/${agency.admin.id}/ops/${create.id}`, receipt));
+});
+
+test('an operation that the Function refused is denied after the cause is gone', async () => {
+  const edit = await OPERATION_BUILDERS.edit();
+  await applyAs(
+    owner.user,
+    buildDelete('events', edit.recordId),
+    edit,
+    buildRestore('events', edit.recordId),
+  );
+  await assertDenied(owner.writeOperation(edit));
+  await owner.writeOperation({ ...edit, id: 'retry' });
 });
 
 test('a receipt cannot be deleted', async () => {

@@ -32,20 +32,7 @@ function checkDependencies({ refusedCreateKeys }, operation) {
   return isBlocked ? createRefusal('dependency_refused') : null;
 }
 
-/**
- * A receipt for a later operation on the same record means that this call is a replay, and that
- * `operation` was refused the first time. Applying it now would reverse the order of the two.
- */
-function checkOrder({ receipts }, operation, laterOperations) {
-  const isSuperseded = laterOperations.some(
-    (later) => receipts.get(later.id) && getRecordKey(later) === getRecordKey(operation),
-  );
-  return isSuperseded
-    ? createRefusal('superseded', 'A later change of yours was saved instead')
-    : null;
-}
-
-function findRefusal(state, operation, laterOperations, { userId }) {
+function findRefusal(state, operation, { userId }) {
   const { accounts, records } = state;
   const account = accounts.get(userId);
   if (account?.state !== 'active') return createRefusal('account_disabled');
@@ -59,13 +46,11 @@ function findRefusal(state, operation, laterOperations, { userId }) {
       parent: parentReference && records.get(getRecordKey(parentReference)),
       fieldDefs: getFieldDefs(records),
     }) ??
-    (affectsAccount(operation) ? checkLinkedAccount(accounts, account, operation) : null) ??
-    checkOrder(state, operation, laterOperations)
+    (affectsAccount(operation) ? checkLinkedAccount(accounts, account, operation) : null)
   );
 }
 
-function applyToState({ accounts, receipts, records }, operation, context) {
-  const { id, collection, recordId } = operation;
+function applyToState({ accounts, records }, operation, context) {
   const previous = records.get(getRecordKey(operation));
   let record = applyOperation(previous, operation, context);
   if (affectsAccount(operation) && record !== previous) {
@@ -73,15 +58,23 @@ function applyToState({ accounts, receipts, records }, operation, context) {
     record = { ...record, accountState };
   }
   records.set(getRecordKey(operation), record);
-  receipts.set(id, { collection, recordId });
 }
 
-/** Applies `operation` to `state` unless it has a receipt. Returns its refusal, or null. */
-function planOperation(state, operation, laterOperations, context) {
+/**
+ * Applies `operation` to `state` unless it has a receipt. Returns its refusal, or null.
+ * A refusal also gets a receipt, so that a delayed duplicate is not applied once the cause is gone.
+ */
+function planOperation(state, operation, context) {
   if (!operationSchema.safeParse(operation).success) return createRefusal('invalid');
-  if (state.receipts.get(operation.id)) return null;
-  const refusal = findRefusal(state, operation, laterOperations, context);
+  const { id, collection, recordId } = operation;
+  const receipt = state.receipts.get(id);
+  if (receipt) return receipt.refusal ?? null;
+  // A deleted account never returns, and a receipt would outlive it.
+  if (!state.accounts.has(context.userId)) return createRefusal('account_disabled');
+
+  const refusal = findRefusal(state, operation, context);
   if (!refusal) applyToState(state, operation, context);
+  state.receipts.set(id, { collection, recordId, ...(refusal && { refusal }) });
   return refusal;
 }
 
@@ -98,8 +91,8 @@ export function planBatch(storedState, operations, context) {
   };
   const results = [];
   let byteCount = 0;
-  for (const [index, operation] of operations.entries()) {
-    const refusal = planOperation(state, operation, operations.slice(index + 1), context);
+  for (const operation of operations) {
+    const refusal = planOperation(state, operation, context);
     if (refusal) {
       const leavesRecordMissing =
         operation.kind === 'create' && refusal.reason !== 'already_exists';
