@@ -109,15 +109,18 @@ test(`four devices converge after a random history with cuts and delays (seed ${
 
   for (const device of devices) {
     const receipts = await agency.ref.collection(`accounts/${device.user.id}/ops`).get();
+    const appliedIds = receipts.docs
+      .filter((receipt) => !receipt.get('refusal'))
+      .map(({ id }) => id);
     const refusedIds = device.engine
       .getQueueSummary()
       .refusedGroups.flat()
       .map(({ operation }) => operation.id);
     context.diagnostic(
-      `${device.user.fullName}: ${receipts.size} applied, ${refusedIds.length} refused`,
+      `${device.user.fullName}: ${appliedIds.length} applied, ${refusedIds.length} refused`,
     );
     assert.deepEqual(
-      [...receipts.docs.map(({ id }) => id), ...refusedIds].sort(),
+      [...appliedIds, ...refusedIds].sort(),
       [...device.storage.operationIds].sort(),
     );
     // After a timeout, the last check reports the record that differs.

@@ -27,12 +27,11 @@ export function checkExactlyOnce({ ledger, devices }) {
       assert.equal(commitCount, 0, `Applied after Save failed: ${describeSave(save)}`);
     if (save.outcome === 'saved')
       assert.ok(commitCount === 1 || entry || save.isDiscarded, `Lost: ${describeSave(save)}`);
+    if (save.isDiscarded)
+      assert.equal(commitCount, 0, `Applied after Discard: ${describeSave(save)}`);
     if (!entry) continue;
     assert.ok(entry.refusal.message, `No reason: ${describeSave(save)}`);
-    assert.ok(
-      commitCount === 0 || save.wasAppliedByDuplicate,
-      `Applied but listed as refused: ${describeSave(save)}`,
-    );
+    assert.ok(commitCount === 0, `Applied but listed as refused: ${describeSave(save)}`);
     assert.equal(
       JSON.stringify(entry.operation).includes(`"${save.token}"`),
       save.hasText,
@@ -41,14 +40,13 @@ export function checkExactlyOnce({ ledger, devices }) {
   }
 }
 
-/** One device's edits commit in the order saved. A refused edit keeps its order within its record. */
+/** One device's edits commit in the order in which they were saved or retried. */
 export function checkOrder({ ledger }) {
-  const commits = ledger.commits.filter((save) => save !== 'purge' && !save.wasAppliedByDuplicate);
+  const commits = ledger.commits.filter((save) => save !== 'purge');
   commits.forEach((save, index) => {
     const overtakingSave = commits
       .slice(0, index)
-      .filter((earlier) => earlier.device === save.device && earlier.order > save.order)
-      .find((earlier) => !save.wasRefused || earlier.intent.recordId === save.intent.recordId);
+      .find((earlier) => earlier.device === save.device && earlier.order > save.order);
     assert.ok(
       !overtakingSave,
       `Out of order: ${describeSave(save)} after ${overtakingSave?.token}`,

@@ -13,9 +13,9 @@ export function createFaultyNetwork(clock, getLatency) {
 
   async function sendRequest(handleRequest) {
     await crossNetwork();
-    const response = handleRequest({ isDuplicate: false });
+    const response = handleRequest();
     if (faults.duplicateDelaysMs.length > 0) {
-      clock.schedule(() => handleRequest({ isDuplicate: true }), faults.duplicateDelaysMs.shift());
+      clock.schedule(handleRequest, faults.duplicateDelaysMs.shift());
     }
     await crossNetwork();
     if (faults.lostResponseCount === 0) return response;

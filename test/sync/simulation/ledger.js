@@ -9,12 +9,14 @@ export function createLedger() {
   // Saves in the order of their commits, and the string 'purge' where a purge ran.
   const commits = [];
   let orderCount = 0;
+  // The id of a retry is the first id with a suffix.
+  const getSave = (operationId) => savesByOperationId.get(operationId.split('_')[0]);
 
   return {
     saves,
     commits,
     failures: [],
-    getSave: (operationId) => savesByOperationId.get(operationId),
+    getSave,
     getNextOrder: () => ++orderCount,
     recordPurge: () => commits.push('purge'),
 
@@ -31,15 +33,14 @@ export function createLedger() {
 
     /** Returns `server` with a record of each operation that it applies or refuses. */
     observeServer(server) {
-      function applyOperations(userId, operations, { isDuplicate }) {
+      function applyOperations(userId, operations) {
         const replayedIds = operations.map(({ id }) => id).filter(server.hasReceipt);
         const results = server.applyOperations(userId, operations);
         for (const { operationId, status } of results) {
-          const save = savesByOperationId.get(operationId);
+          const save = getSave(operationId);
           if (status === 'refused') save.wasRefused = true;
           if (status === 'refused' || replayedIds.includes(operationId)) continue;
           save.commitIndexes.push(commits.length);
-          save.wasAppliedByDuplicate = isDuplicate;
           commits.push(save);
         }
         return results;

@@ -50,7 +50,11 @@ export const USER_STEPS = {
 
   async retryRefused(step) {
     const operationIds = pickRefusedIds(step);
-    for (const id of operationIds) step.ledger.getSave(id).order = step.ledger.getNextOrder();
+    for (const save of operationIds.map(step.ledger.getSave)) {
+      save.order = step.ledger.getNextOrder();
+      // A Discard that was interrupted leaves the entry listed.
+      save.isDiscarded = false;
+    }
     await awaitAction(step, step.device.engine.actions.retryOperations(operationIds));
   },
 

@@ -58,9 +58,7 @@ export function createMemoryTransport(server, { userId }, network = createMemory
     getReadCount: () => readCount,
     getServerTime: () => network.sendRequest(() => server.getTime()),
     sendOperations: (operations) =>
-      network.sendRequest((delivery) =>
-        server.applyOperations(userId, cloneValue(operations), delivery),
-      ),
+      network.sendRequest(() => server.applyOperations(userId, cloneValue(operations))),
     async fetchQuery(query) {
       const records = await network.sendRequest(() => cloneValue(server.runQuery(query)));
       readCount += records.length;

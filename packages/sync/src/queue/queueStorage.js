@@ -34,15 +34,20 @@ export async function readEntries(storage) {
   return entries.sort((first, second) => first.sequence - second.sequence);
 }
 
+// A retry keeps the key of the first attempt, so that one write replaces the refused entry.
+function getEntryKey({ firstOperationId, operation }) {
+  return QUEUE_PREFIX + (firstOperationId ?? operation.id);
+}
+
 export function writeEntries(storage, entries) {
   return storage.setMany(
     entries.map((entry) => [
-      QUEUE_PREFIX + entry.operation.id,
+      getEntryKey(entry),
       JSON.stringify({ formatVersion: QUEUE_FORMAT_VERSION, entry }),
     ]),
   );
 }
 
-export function deleteEntries(storage, operationIds) {
-  return storage.removeMany(operationIds.map((id) => QUEUE_PREFIX + id));
+export function deleteEntries(storage, entries) {
+  return storage.removeMany(entries.map(getEntryKey));
 }

@@ -5,6 +5,19 @@ import { deleteEntries, readEntries, writeEntries } from './queueStorage.js';
 
 const getOperationIds = (entries) => entries.map(({ operation }) => operation.id);
 
+/**
+ * The server replays a refusal for its operation id, so a retry needs a new id. The id is derived,
+ * so that two tabs that retry the same entry send the same operation.
+ */
+function createRetryDraft({ operation, label, firstOperationId = operation.id, retryCount = 0 }) {
+  return {
+    operation: { ...operation, id: `${firstOperationId}_${retryCount + 1}` },
+    label,
+    firstOperationId,
+    retryCount: retryCount + 1,
+  };
+}
+
 /** Changes the queue: first in storage, then in memory, then in the account's other tabs. */
 export function createWriteQueue({ queueState, storage, shardStorage, tabs, clock }) {
   const runExclusive = createMutex();
@@ -21,9 +34,10 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
     if (refusedEntries.length > 0) refusalEmitter.emit(refusedEntries);
   }
 
-  function publishEntries(entries) {
-    if (entries.length === 0) return;
-    tabs.postMessage({ entries, removedIds: [] });
+  function publishEntries(entries, removedEntries = []) {
+    const removedIds = getOperationIds(removedEntries);
+    tabs.postMessage({ entries, removedIds });
+    queueState.removeEntries(removedIds);
     adoptEntries(entries);
     announceRefusals(entries);
   }
@@ -32,9 +46,9 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
     return shardStorage.writeWithEviction(() => writeEntries(storage, entries));
   }
 
-  function createPendingEntry({ operation, label }) {
+  function createPendingEntry(draft) {
     lastSequence += 1;
-    return { operation, label, sequence: lastSequence, queuedAt: clock.now(), state: 'pending' };
+    return { ...draft, sequence: lastSequence, queuedAt: clock.now(), state: 'pending' };
   }
 
   function getRefusedEntries(operationIds) {
@@ -44,9 +58,12 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
       .flat();
   }
 
-  /** Reads the entries that this tab does not hold in their stored state. */
+  /** Brings memory in line with storage, which another tab may have changed. */
   async function loadEntries() {
     const storedEntries = await readEntries(storage);
+    const storedIds = new Set(getOperationIds(storedEntries));
+    const refusedIds = getOperationIds([...queueState.getEntries('refused')]);
+    queueState.removeEntries(refusedIds.filter((id) => !storedIds.has(id)));
     adoptEntries(
       storedEntries.filter(({ operation, state }) => {
         const knownState = queueState.getEntry(operation.id)?.state;
@@ -62,7 +79,7 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
       await storeEntries(entries);
     } catch (error) {
       // A save that reports failure must not be sent after a restart.
-      await deleteEntries(storage, getOperationIds(entries));
+      await deleteEntries(storage, entries);
       throw error;
     }
     publishEntries(entries);
@@ -84,7 +101,7 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
   async function removeSettledEntries(entries) {
     if (entries.length === 0) return;
     const sortedEntries = [...entries].sort((first, second) => first.sequence - second.sequence);
-    await deleteEntries(storage, getOperationIds(sortedEntries));
+    await deleteEntries(storage, sortedEntries);
     // A tab that opened after the acknowledgement still holds these entries as pending.
     const appliedEntries = entries.map((entry) => ({ ...entry, state: 'applied' }));
     tabs.postMessage({ entries: appliedEntries, removedIds: [] });
@@ -92,37 +109,37 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
   }
 
   async function retryOperations(operationIds) {
-    const entries = getRefusedEntries(operationIds)
-      .filter(({ operation }) => operation.kind !== 'unreadable')
-      .map(createPendingEntry);
+    const refusedEntries = getRefusedEntries(operationIds).filter(
+      ({ operation }) => operation.kind !== 'unreadable',
+    );
     // One at a time, so that storage and memory agree if a write fails.
     const storedEntries = [];
     try {
-      for (const entry of entries) {
+      for (const refusedEntry of refusedEntries) {
+        const entry = createPendingEntry(createRetryDraft(refusedEntry));
         await storeEntries([entry]);
         storedEntries.push(entry);
       }
     } finally {
-      publishEntries(storedEntries);
+      publishEntries(storedEntries, refusedEntries.slice(0, storedEntries.length));
     }
   }
 
   async function discardOperations(operationIds) {
     // Dependents go first, so that an interruption leaves none without its create.
-    const removedIds = getOperationIds(getRefusedEntries(operationIds)).reverse();
-    await deleteEntries(storage, removedIds);
-    tabs.postMessage({ entries: [], removedIds });
-    queueState.removeEntries(removedIds);
+    const entries = getRefusedEntries(operationIds).reverse();
+    await deleteEntries(storage, entries);
+    publishEntries([], entries);
   }
 
   function receiveMessage({ entries, removedIds }) {
+    queueState.removeEntries(removedIds);
     adoptEntries(
       entries.filter(
         ({ operation, state }) =>
           state !== 'applied' || queueState.getEntry(operation.id)?.state === 'pending',
       ),
     );
-    queueState.removeEntries(removedIds);
     announceRefusals(entries);
   }
 
