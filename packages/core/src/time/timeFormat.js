@@ -1,5 +1,4 @@
 import moment from 'moment';
-import { HOUR_MS } from '../records/index.js';
 import { toWallTime } from '../zones/index.js';
 import {
   countDaysBetween,
