@@ -11,7 +11,7 @@ const pressButton = (name) => fireEvent.press(screen.getByLabelText(name));
 
 /** Renders Home at 09:00 on 14 January, with two events on that day and one on the next. */
 async function renderView(viewName, now = '2027-01-14T09:00') {
-  jest.useFakeTimers({ now: Date.parse(now) });
+  jest.useFakeTimers({ now: Date.parse(now), advanceTimers: true });
   const server = createAgencyServer();
   const bookings = [
     ['Lookbook', 'Amara', '2027-01-14T10:00'],
@@ -83,18 +83,18 @@ test('the view tree does not grow over 200 page turns', async () => {
 });
 
 test('the Planner moves on to the new day at midnight', async () => {
-  await renderView('Planner', '2027-01-14T23:59');
-  await advanceTime(MINUTE_MS);
+  await renderView('Planner', '2027-01-14T23:50');
+  await advanceTime(10 * MINUTE_MS);
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
     'Friday 15 January 2027',
   );
 });
 
 test('Upcoming renames "Tomorrow" to "Today" at midnight', async () => {
-  await renderView('Upcoming', '2027-01-14T23:59');
+  await renderView('Upcoming', '2027-01-14T23:50');
   expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
 
-  await advanceTime(MINUTE_MS);
+  await advanceTime(10 * MINUTE_MS);
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 

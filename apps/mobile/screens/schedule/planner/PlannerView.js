@@ -31,11 +31,13 @@ export function PlannerView({ day, personId, onDayChange }) {
       <WeekStrip day={day} onSelect={onDayChange} />
       <RangeNotice firstDay={day} dayCount={1} />
       <PageStack
+        key={personId}
         {...pages}
         renderPage={(dayKey) => <AllDayRow dayKey={dayKey} {...sharedProps} />}
       />
       <Timeline initialHour={initialHour} dayNavigation={dayNavigation} {...sharedProps}>
         <PageStack
+          key={personId}
           {...pages}
           renderPage={(dayKey) => <DayBlocks dayKey={dayKey} {...sharedProps} />}
           style={styles.blocks}
