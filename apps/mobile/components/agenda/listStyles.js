@@ -1,7 +1,6 @@
 import { FAB_CLEARANCE, spacing } from '@callboard/ui';
 import { StyleSheet } from 'react-native';
-
-const MAX_ROW_WIDTH = 720;
+import { MAX_CONTENT_WIDTH } from '../Screen';
 
 /** FlashList anchors its first visible row by default, which would hide a new row above it. */
 export const NO_SCROLL_ANCHOR = { disabled: true };
@@ -11,7 +10,7 @@ export const listStyles = StyleSheet.create({
   row: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: MAX_ROW_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
