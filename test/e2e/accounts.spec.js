@@ -51,7 +51,7 @@ test('Sign-in: says why it was refused', async ({ page, context, agency }) => {
 
 test('Sign-in: a forgotten password gets a reset link', async ({ page, agency }) => {
   await page.goto('/');
-  await getButton(page, 'Forgot your password?').click();
+  await getButton(page, 'Forgot password?').click();
   await getField(page, 'E-mail').fill(agency.admin.email);
 
   const resetResponse = page.waitForResponse(

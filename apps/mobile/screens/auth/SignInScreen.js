@@ -33,7 +33,7 @@ export function SignInScreen({ navigation }) {
         <AppButton
           compact
           variant="text"
-          label="Forgot your password?"
+          label="Forgot password?"
           onPress={() => navigation.navigate('ResetPassword')}
           style={styles.reset}
         />
