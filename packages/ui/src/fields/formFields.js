@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { SwitchRow } from '../rows/SwitchRow';
 import { ChoiceChips } from './ChoiceChips';
-import { DateTimeField } from './dateTime/DateTimeField';
 import { SelectField } from './SelectField';
 import { TextField } from './TextField';
 
@@ -31,6 +30,5 @@ function createFormField(Field, changePropName) {
 
 export const FormTextField = createFormField(TextField, 'onChangeText');
 export const FormSelectField = createFormField(SelectField, 'onChange');
-export const FormDateTimeField = createFormField(DateTimeField, 'onChange');
 export const FormChoiceChips = createFormField(ChoiceChips, 'onChange');
 export const FormSwitchRow = createFormField(SwitchRow, 'onValueChange');
