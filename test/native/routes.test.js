@@ -31,7 +31,7 @@ describe.each([
   { role: 'admin', roleRoutes: routes },
   { role: 'talent', roleRoutes: routes.filter(({ name }) => name !== 'Home') },
 ])('signed in as $role', ({ role, roleRoutes }) => {
-  test.each(roleRoutes)('$name renders from its link', async ({ path, component }) => {
+  test.each(roleRoutes)('$name renders from its link', async ({ path, getComponent }) => {
     const { server, talent, pathParams } = createBookedAgency();
     await renderApp({
       server,
@@ -40,14 +40,14 @@ describe.each([
     });
 
     expectNoCrash();
-    expect(screen.UNSAFE_queryAllByType(component)).toHaveLength(1);
+    expect(screen.UNSAFE_queryAllByType(getComponent())).toHaveLength(1);
   });
 });
 
-test.each(authRoutes)('$name renders while signed out', async ({ path, component }) => {
+test.each(authRoutes)('$name renders while signed out', async ({ path, getComponent }) => {
   await renderApp({ account: null, path });
 
-  expect(screen.UNSAFE_queryAllByType(component)).toHaveLength(1);
+  expect(screen.UNSAFE_queryAllByType(getComponent())).toHaveLength(1);
 });
 
 test.each(['Groups', 'Planner', 'Scheduler', 'Calendar'])(

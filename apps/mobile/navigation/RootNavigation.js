@@ -14,7 +14,7 @@ import { PlainStack } from './PlainStack';
 
 // A disabled account can still open Sync to copy its refused edits.
 const DISABLED_ROUTES = [
-  { name: 'Disabled', component: DisabledScreen, title: 'Account disabled' },
+  { name: 'Disabled', getComponent: () => DisabledScreen, title: 'Account disabled' },
   ...syncRoutes,
 ];
 

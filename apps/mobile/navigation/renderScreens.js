@@ -1,8 +1,9 @@
 import { CrashBoundary } from '../components/CrashBoundary';
 
+/** `getComponent` defers a screen's modules until it opens, because Metro inlines the imports. */
 export function renderScreens({ Screen }, routes) {
-  return routes.map(({ name, component, title }) => (
-    <Screen key={name} name={name} component={component} options={{ title }} />
+  return routes.map(({ name, getComponent, title }) => (
+    <Screen key={name} name={name} getComponent={getComponent} options={{ title }} />
   ));
 }
 

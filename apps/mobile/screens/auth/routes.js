@@ -4,17 +4,22 @@ import { ResetPasswordScreen } from './ResetPasswordScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export const authRoutes = [
-  { name: 'Welcome', component: WelcomeScreen, path: '', title: 'Sign in' },
+  { name: 'Welcome', getComponent: () => WelcomeScreen, path: '', title: 'Sign in' },
   {
     name: 'CreateAgency',
-    component: CreateAgencyScreen,
+    getComponent: () => CreateAgencyScreen,
     path: 'create-agency',
     title: 'Create an agency',
   },
-  { name: 'JoinAgency', component: JoinAgencyScreen, path: 'join', title: 'Join with a code' },
+  {
+    name: 'JoinAgency',
+    getComponent: () => JoinAgencyScreen,
+    path: 'join',
+    title: 'Join with a code',
+  },
   {
     name: 'ResetPassword',
-    component: ResetPasswordScreen,
+    getComponent: () => ResetPasswordScreen,
     path: 'reset-password',
     title: 'Reset your password',
   },

@@ -8,14 +8,14 @@ const parseBooking = (text) => (text === 'option' ? 'option' : 'confirmed');
 export const eventRoutes = [
   {
     name: 'EventDetail',
-    component: EventDetailScreen,
+    getComponent: () => EventDetailScreen,
     path: 'events/:eventId',
     title: 'Event',
     parse: { notify: parseBoolean, removedPersonIds: parseList, confirmedPersonIds: parseList },
   },
   {
     name: 'EventForm',
-    component: EventFormScreen,
+    getComponent: () => EventFormScreen,
     path: 'event-form',
     title: 'Event',
     parse: {

@@ -7,16 +7,21 @@ const parseTarget = (text) => (text === 'person' ? 'person' : 'event');
 export const fieldRoutes = [
   {
     name: 'CustomFields',
-    component: CustomFieldsScreen,
+    getComponent: () => CustomFieldsScreen,
     path: 'custom-fields',
     title: 'Custom fields',
   },
   {
     name: 'FieldForm',
-    component: FieldFormScreen,
+    getComponent: () => FieldFormScreen,
     path: 'field-form',
     title: 'Custom field',
     parse: { target: parseTarget },
   },
-  { name: 'EventTypes', component: EventTypesScreen, path: 'event-types', title: 'Event types' },
+  {
+    name: 'EventTypes',
+    getComponent: () => EventTypesScreen,
+    path: 'event-types',
+    title: 'Event types',
+  },
 ];

@@ -3,12 +3,17 @@ import { PersonDetailScreen } from './PersonDetailScreen';
 import { PersonFormScreen } from './PersonFormScreen';
 
 export const peopleRoutes = [
-  { name: 'People', component: PeopleScreen, path: 'people', title: 'People' },
+  { name: 'People', getComponent: () => PeopleScreen, path: 'people', title: 'People' },
   {
     name: 'PersonDetail',
-    component: PersonDetailScreen,
+    getComponent: () => PersonDetailScreen,
     path: 'people/:personId',
     title: 'Person',
   },
-  { name: 'PersonForm', component: PersonFormScreen, path: 'person-form', title: 'Person' },
+  {
+    name: 'PersonForm',
+    getComponent: () => PersonFormScreen,
+    path: 'person-form',
+    title: 'Person',
+  },
 ];

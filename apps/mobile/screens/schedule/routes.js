@@ -3,11 +3,11 @@ import { HomeScreen } from './HomeScreen';
 import { PersonScheduleScreen } from './PersonScheduleScreen';
 
 export const scheduleRoutes = [
-  { name: 'Home', component: HomeScreen, path: '', title: 'Home' },
-  { name: 'EventSearch', component: EventSearchScreen, path: 'search', title: 'Search' },
+  { name: 'Home', getComponent: () => HomeScreen, path: '', title: 'Home' },
+  { name: 'EventSearch', getComponent: () => EventSearchScreen, path: 'search', title: 'Search' },
   {
     name: 'PersonSchedule',
-    component: PersonScheduleScreen,
+    getComponent: () => PersonScheduleScreen,
     path: 'people/:personId/schedule',
     title: 'Schedule',
   },

@@ -1,3 +1,5 @@
 import { SyncScreen } from './SyncScreen';
 
-export const syncRoutes = [{ name: 'Sync', component: SyncScreen, path: 'sync', title: 'Sync' }];
+export const syncRoutes = [
+  { name: 'Sync', getComponent: () => SyncScreen, path: 'sync', title: 'Sync' },
+];

@@ -3,12 +3,17 @@ import { UserPermissionsScreen } from './UserPermissionsScreen';
 import { UsersScreen } from './UsersScreen';
 
 export const teamRoutes = [
-  { name: 'Users', component: UsersScreen, path: 'users', title: 'Users' },
+  { name: 'Users', getComponent: () => UsersScreen, path: 'users', title: 'Users' },
   {
     name: 'UserPermissions',
-    component: UserPermissionsScreen,
+    getComponent: () => UserPermissionsScreen,
     path: 'users/:accountId',
     title: 'Permissions',
   },
-  { name: 'InviteUser', component: InviteUserScreen, path: 'invite', title: 'Invite a user' },
+  {
+    name: 'InviteUser',
+    getComponent: () => InviteUserScreen,
+    path: 'invite',
+    title: 'Invite a user',
+  },
 ];

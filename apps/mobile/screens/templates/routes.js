@@ -2,6 +2,11 @@ import { TemplateFormScreen } from './TemplateFormScreen';
 import { TemplatesScreen } from './TemplatesScreen';
 
 export const templateRoutes = [
-  { name: 'Templates', component: TemplatesScreen, path: 'templates', title: 'Templates' },
-  { name: 'TemplateForm', component: TemplateFormScreen, path: 'template-form', title: 'Template' },
+  { name: 'Templates', getComponent: () => TemplatesScreen, path: 'templates', title: 'Templates' },
+  {
+    name: 'TemplateForm',
+    getComponent: () => TemplateFormScreen,
+    path: 'template-form',
+    title: 'Template',
+  },
 ];

@@ -2,6 +2,6 @@ import { ExportScreen } from './ExportScreen';
 import { ImportScreen } from './ImportScreen';
 
 export const transferRoutes = [
-  { name: 'Import', component: ImportScreen, path: 'import', title: 'Import' },
-  { name: 'Export', component: ExportScreen, path: 'export', title: 'Export' },
+  { name: 'Import', getComponent: () => ImportScreen, path: 'import', title: 'Import' },
+  { name: 'Export', getComponent: () => ExportScreen, path: 'export', title: 'Export' },
 ];

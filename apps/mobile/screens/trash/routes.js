@@ -3,7 +3,7 @@ import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 export const trashRoutes = [
   {
     name: 'RecentlyDeleted',
-    component: RecentlyDeletedScreen,
+    getComponent: () => RecentlyDeletedScreen,
     path: 'recently-deleted',
     title: 'Recently deleted',
   },
