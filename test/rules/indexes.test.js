@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { initializeApp } from 'firebase-admin/app';
-import { Query } from 'firebase-admin/firestore';
+import { Firestore, Query } from 'firebase-admin/firestore';
 import * as serverQueries from '../../apps/backend/src/database/queries.js';
 import { GRANT_VARIANTS, listAppQueries } from './support/appQueries.js';
 
@@ -14,7 +14,7 @@ const readBackendFile = (path) => readFileSync(new URL(path, BACKEND_URL), 'utf8
 const { indexes, fieldOverrides } = JSON.parse(readBackendFile('firestore.indexes.json'));
 initializeApp({ projectId: 'demo-indexes' });
 
-// A shape is `{ collection, filters, order }`. Each filter and the order is `[fieldPath, mode]`.
+// A shape is `{ collection, isGroup, filters, order }`. Each filter and the order is `[fieldPath, mode]`.
 
 function listAppShapes() {
   const account = { id: 'user', personId: 'person', role: 'staff', state: 'active' };
@@ -29,6 +29,7 @@ function listAppShapes() {
 
 function getServerShape(mock, buildQuery) {
   const methods = ['where', 'orderBy'].map((name) => mock.method(Query.prototype, name));
+  const collectionGroup = mock.method(Firestore.prototype, 'collectionGroup');
   const collectionFirstArguments = ['agency', 'events', 0];
   const defaultArguments = [
     'agency',
@@ -36,6 +37,7 @@ function getServerShape(mock, buildQuery) {
   ];
   buildQuery(...(buildQuery.length === 3 ? collectionFirstArguments : defaultArguments));
   const [whereCalls, orderCalls] = methods.map((method) => method.mock.calls);
+  const groupName = collectionGroup.mock.calls[0]?.arguments[0];
   mock.restoreAll();
 
   const conditions = whereCalls.map(({ arguments: [field, operator] }) => [
@@ -45,7 +47,8 @@ function getServerShape(mock, buildQuery) {
   const [orderField, direction] =
     orderCalls[0]?.arguments ?? conditions.find(([, mode]) => !mode) ?? [];
   return {
-    collection: [...whereCalls, ...orderCalls][0].this.id,
+    collection: groupName ?? [...whereCalls, ...orderCalls][0].this.id,
+    isGroup: Boolean(groupName),
     filters: conditions.filter(([, mode]) => mode),
     order: orderField && [String(orderField), direction === 'desc' ? 'DESCENDING' : 'ASCENDING'],
   };
@@ -76,13 +79,29 @@ test('no query uses a field that is exempt from indexing', (context) => {
   const queriedFields = listShapes(context).flatMap(({ collection, filters, order }) =>
     [...filters, order].filter(Boolean).map(([fieldPath]) => `${collection}.${fieldPath}`),
   );
-  const exemptFields = fieldOverrides.map(
-    ({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`,
-  );
+  const exemptFields = fieldOverrides
+    .filter((override) => override.indexes.length === 0)
+    .map(({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`);
   assert.deepEqual(
     exemptFields.filter((field) => queriedFields.includes(field)),
     [],
   );
+});
+
+test('the collection group indexes are exactly those that the queries need', (context) => {
+  const expected = listShapes(context)
+    .filter(({ isGroup }) => isGroup)
+    .map(({ collection, filters }) => [collection, ...filters.flat()]);
+  const declared = fieldOverrides.flatMap((override) =>
+    override.indexes
+      .filter(({ queryScope }) => queryScope === 'COLLECTION_GROUP')
+      .map(({ order, arrayConfig }) => [
+        override.collectionGroup,
+        override.fieldPath,
+        order ?? arrayConfig,
+      ]),
+  );
+  assert.deepEqual(declared, expected);
 });
 
 test('the server builds queries only in database/queries.js', () => {

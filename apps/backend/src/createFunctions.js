@@ -22,6 +22,7 @@ import {
   handleEventWrite,
   handleFieldDefWrite,
   handlePersonWrite,
+  handlePushSettingsWrite,
 } from './triggers/writeHandlers.js';
 
 const CALLABLE_HANDLERS = {
@@ -54,6 +55,11 @@ export function createFunctions({ mail, sms, push, media }) {
     onPersonWritten: createTrigger('people', handlePersonWrite, services),
     onFieldDefWritten: createTrigger('fieldDefs', handleFieldDefWrite, services),
     onAccountWritten: createTrigger('accounts', handleAccountWrite, services),
+    onPushSettingsWritten: createTrigger(
+      'accounts/{userId}/private',
+      handlePushSettingsWrite,
+      services,
+    ),
     purgeExpiredRecords: onSchedule(
       { schedule: 'every day 03:00', timeoutSeconds: 1800, retryCount: 3 },
       () => purgeExpiredRecords(services),

@@ -1,5 +1,5 @@
 // Every filtered or ordered query of the server is here, so that a test can check its index.
-import { FieldPath, Timestamp } from 'firebase-admin/firestore';
+import { FieldPath, getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { getCollectionRef, getInvitesRef } from './references.js';
 
 export function queryActiveAdmins(agencyId) {
@@ -15,6 +15,11 @@ export function queryAccountsOfPeople(agencyId, personIds) {
 
 export function queryInvitesByCodeHash(codeHash) {
   return getInvitesRef().where('codeHash', '==', codeHash);
+}
+
+/** Spans all agencies, because a device can pass to a member of another one. */
+export function queryPushSettingsByToken(pushToken) {
+  return getFirestore().collectionGroup('private').where('pushTokens', 'array-contains', pushToken);
 }
 
 /** Latest first, so that upcoming events are processed before the history. */

@@ -1,8 +1,10 @@
 import { isSharedField, receivesCopies } from '@callboard/core/sharing';
+import { difference } from 'es-toolkit';
 import { refreshAccountName } from '../accounts/accountStore.js';
 import { syncAuthUser } from '../accounts/authUsers.js';
 import { removeDroppedMedia } from '../media/removeMedia.js';
 import { recordFormerParticipants } from '../notices/formerParticipants.js';
+import { deduplicatePushToken } from '../notices/pushTokens.js';
 import {
   findReaderIds,
   refreshAllProfileCopies,
@@ -48,4 +50,9 @@ export async function handleFieldDefWrite({ agencyId, id, before, after }) {
 export async function handleAccountWrite({ agencyId, id, before, after }) {
   if (before?.role !== after?.role || before?.state !== after?.state)
     await syncAuthUser(agencyId, id);
+}
+
+export async function handlePushSettingsWrite({ before, after }) {
+  const addedTokens = difference(after?.pushTokens ?? [], before?.pushTokens ?? []);
+  for (const pushToken of addedTokens) await deduplicatePushToken(pushToken);
 }
