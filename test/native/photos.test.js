@@ -43,7 +43,7 @@ beforeEach(() => {
   media = {
     put: jest.fn(async () => {}),
     getUrl: async (key) => `file:///media/${key}`,
-    remove: async () => {},
+    remove: jest.fn(async () => {}),
   };
 });
 
@@ -87,6 +87,34 @@ test.each([
     [expectedMime, '360x480'],
     [expectedMime, '1536x2048'],
   ]);
+});
+
+test('a camera original over 10 MB is scaled down instead of refused', async () => {
+  const assets = [{ ...HEIC_ASSET, fileSize: 12 * 1024 * 1024 }];
+  ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: false, assets });
+  await renderPerson();
+
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+
+  expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+test('discarding a photo that the server refused removes its uploaded files', async () => {
+  const { network } = await renderPerson();
+  act(() => network.setOnline(false));
+  await chooseFromLibrary(HEIC_ASSET);
+  await screen.findByLabelText('Photo 1 of 1');
+  server.updateRecord('people', 'amara', { photoKeys: createPhotoKeys(20) });
+  act(() => network.setOnline(true));
+
+  await pressButton('1 change not saved. Review');
+  await pressButton('Discard');
+  await screen.findByText('Discard this change?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+
+  const listKeys = (method) => method.mock.calls.map(([key]) => key).sort();
+  await waitFor(() => expect(listKeys(media.remove)).toEqual(listKeys(media.put)));
 });
 
 test('a selection past 20 photos adds those that fit and says so', async () => {

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { unregisterForNotificationsAsync } from 'expo-notifications';
+import { saveFile } from '../../apps/mobile/lib/files';
 import { renderApp } from './support';
 import { createMemoryAuthClient } from './support/memoryAuthClient';
+import { contentsByUri } from './support/memoryFileSystem';
+
+jest.mock('expo-file-system', () => require('./support/memoryFileSystem'));
+jest.mock('expo-sharing', () => ({ shareAsync: async () => {} }));
 
 async function pressByRole(role, name) {
   const control = await screen.findByRole(role, { name });
@@ -80,4 +86,33 @@ test('signing out removes the push token of this device', async () => {
   await screen.findByRole('button', { name: 'Sign in' });
 
   expect(pushSettings.removeToken).toHaveBeenCalledWith('device-token');
+});
+
+test('an expired sign-in invalidates the push token on the device', async () => {
+  const { services } = await renderApp();
+  unregisterForNotificationsAsync.mockClear();
+
+  act(() => services.authClient.setUser(null));
+  await screen.findByText(/You were signed out/);
+
+  expect(unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a signed-out start invalidates a push token that an offline sign-out left valid', async () => {
+  unregisterForNotificationsAsync.mockClear();
+
+  await renderApp({ account: null });
+
+  expect(unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('signing out deletes exported files', async () => {
+  await saveFile({ name: 'People.csv', mime: 'text/csv', content: 'Private notes' });
+  await renderApp({ path: 'settings' });
+  expect([...contentsByUri.values()]).toContain('Private notes');
+
+  await pressByRole('button', 'Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+
+  expect([...contentsByUri.values()]).not.toContain('Private notes');
 });

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { stopNotifications } from '../lib/push/systemNotifications';
 import { createSession } from '../lib/session/createSession';
 import { wipeAccountData } from '../lib/session/wipeAccountData';
 import { useServices } from './services';
@@ -27,6 +28,15 @@ export function AuthProvider({ children }) {
   useEffect(() => {
     if (state.ending) wipeAccountData(state.ending).finally(session.finishSignOut);
   }, [session, state.ending]);
+
+  // Android needs a connection to invalidate its push token, so each signed-out start repeats this.
+  const isSignedOut = state.isLoaded && !state.user;
+  useEffect(() => {
+    if (isSignedOut)
+      stopNotifications().catch((error) =>
+        console.warn('Failed to invalidate the push token', error),
+      );
+  }, [isSignedOut]);
 
   const auth = useMemo(() => ({ ...state, ...session.actions }), [session, state]);
   return <AuthContext value={auth}>{children}</AuthContext>;

@@ -1,5 +1,5 @@
+import { withTimeout } from '@callboard/core/timeout';
 import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
-import { stopNotifications } from '../lib/push/systemNotifications';
 import { usePreference } from './preferences';
 import { useServices } from './services';
 
@@ -36,15 +36,11 @@ export function PushProvider({ userId, agencyId, children }) {
 
   const contextValue = useMemo(() => {
     /** Never rejects, and resolves after a timeout while offline. */
-    function unregisterDevice() {
-      const removal = Promise.allSettled([
-        tokenRef.current && settings.removeToken(tokenRef.current),
-        stopNotifications(),
-      ]);
-      return Promise.race([
-        removal,
-        new Promise((resolve) => setTimeout(resolve, UNREGISTER_TIMEOUT_MS)),
-      ]);
+    async function unregisterDevice() {
+      if (!tokenRef.current) return;
+      await withTimeout(settings.removeToken(tokenRef.current), UNREGISTER_TIMEOUT_MS).catch(
+        logPushError,
+      );
     }
     return { isEnabled, setEnabled: settings.setEnabled, unregisterDevice };
   }, [isEnabled, settings]);

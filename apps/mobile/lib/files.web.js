@@ -21,3 +21,6 @@ export async function pickFile() {
   const { name, size, file } = assets[0];
   return { name, size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
 }
+
+/** A browser keeps no copy of a downloaded or picked file. */
+export async function deleteTemporaryFiles() {}

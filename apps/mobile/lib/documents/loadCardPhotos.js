@@ -1,4 +1,4 @@
-import { withTimeout } from '@callboard/core/media';
+import { withTimeout } from '@callboard/core/timeout';
 import { getThumbnailKey } from '@callboard/core/records';
 import { getUrlCache } from '../media/useMediaUrl';
 import { loadPrintablePhoto } from './loadPrintablePhoto';

@@ -3,10 +3,16 @@ import { useConfirm, useSnackbar } from '@callboard/ui';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
+/** Omits `fileSize`: a camera's original can exceed the upload limit, and only its scaled copy is sent. */
+async function launchCamera() {
+  const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
+  return { assets: assets?.map(({ fileSize, ...asset }) => asset) };
+}
+
 const SOURCES = {
   camera: {
     requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
-    launchPicker: () => ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }),
+    launchPicker: launchCamera,
     deniedTitle: 'Camera access is off',
     deniedMessage:
       'To take a photo, allow Callboard to use the camera in your settings. You can carry on without one.',

@@ -1,14 +1,18 @@
 import { Image } from 'expo-image';
 import { wipeLocalData } from '../../context/agency';
-import { wipeDeviceMedia } from '../media/wipeDeviceMedia';
-import { stopNotifications } from '../push/systemNotifications';
+import { deleteTemporaryFiles } from '../files';
+import { createUploadStorage } from '../media/uploadStorage';
 
-const logFailure = (error) => console.warn('Sign-out clean-up failed', error);
+const logFailure = (error) => console.warn('Failed to wipe account data', error);
+
+/** Deletes cached photos and the copies of exported and picked files. Never rejects. */
+export function wipeCaches() {
+  return Promise.all([Image.clearDiskCache(), deleteTemporaryFiles()]).catch(logFailure);
+}
 
 /** With `keepQueue`, unsent edits and photos stay for the same user's next sign-in. Never rejects. */
 export async function wipeAccountData({ userId, keepQueue }) {
-  // Not awaited: invalidating the token needs a connection.
-  stopNotifications().catch(logFailure);
   await wipeLocalData(userId, { keepQueue }).catch(logFailure);
-  await (keepQueue ? Image.clearDiskCache() : wipeDeviceMedia(userId)).catch(logFailure);
+  if (!keepQueue) await createUploadStorage(userId).clear().catch(logFailure);
+  await wipeCaches();
 }

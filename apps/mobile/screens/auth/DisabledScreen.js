@@ -1,16 +1,16 @@
 import { AppButton, EmptyState } from '@callboard/ui';
-import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { Screen } from '../../components/Screen';
 import { DISABLED_MESSAGE } from '../../lib/api/ServiceError';
+import { wipeCaches } from '../../lib/session/wipeAccountData';
 import { useSignOut } from '../../lib/useSignOut';
 
 export function DisabledScreen() {
   const signOut = useSignOut();
 
-  // The sync engine wipes the records; cached photos are outside it.
+  // The sync engine wipes the records; cached files are outside it.
   useEffect(() => {
-    Image.clearDiskCache();
+    wipeCaches();
   }, []);
 
   return (

@@ -1,14 +1,26 @@
+import { getUnattachedMediaKeys, removeMediaFiles } from '@callboard/core/media';
 import { formatCount } from '@callboard/core/text';
 import { useConfirm, useSnackbar } from '@callboard/ui';
-import { useActions } from '../../context/agency';
+import { useActions, useStore } from '../../context/agency';
+import { useServices } from '../../context/services';
 
 const getOperationIds = (entries) => entries.map(({ operation }) => operation.id);
 
 export function useRefusedActions() {
   const { retryOperations, discardOperations } = useActions();
+  const store = useStore();
+  const { media } = useServices();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const showError = (error) => showSnackbar(error.message);
+
+  async function discardWithUploads(entries) {
+    await discardOperations(getOperationIds(entries));
+    const mediaKeys = entries.flatMap(({ operation }) =>
+      getUnattachedMediaKeys(operation, store.getRecord(operation.collection, operation.recordId)),
+    );
+    for (const mediaKey of mediaKeys) removeMediaFiles(media, mediaKey);
+  }
 
   return {
     retryEntries: (entries) => retryOperations(getOperationIds(entries)).catch(showError),
@@ -20,7 +32,7 @@ export function useRefusedActions() {
         confirmLabel: 'Discard',
         danger: true,
       });
-      if (isConfirmed) await discardOperations(getOperationIds(entries)).catch(showError);
+      if (isConfirmed) await discardWithUploads(entries).catch(showError);
     },
   };
 }

@@ -1,5 +1,5 @@
 export * from './images.js';
+export * from './mediaFiles.js';
 export * from './mediaValues.js';
 export * from './uploadQueue.js';
 export * from './urlCache.js';
-export * from './withTimeout.js';

@@ -1,6 +1,7 @@
 import { createMediaKey, getThumbnailKey } from '../records/index.js';
+import { withTimeout } from '../timeout/index.js';
 import { getUploadFileError } from './images.js';
-import { withTimeout } from './withTimeout.js';
+import { removeMediaFiles } from './mediaFiles.js';
 
 const PUT_TIMEOUT_MS = 120_000;
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -59,11 +60,6 @@ export function createUploadQueue({ agencyId, storage, media, createId }) {
     setUploads(
       [...uploads, ...restored].sort((first, second) => first.createdAt - second.createdAt),
     );
-  }
-
-  /** Not awaited: `remove` can stay pending while offline, and no record names these keys. */
-  function removeRemoteFiles({ mediaKey }) {
-    Promise.allSettled([media.remove(mediaKey), media.remove(getThumbnailKey(mediaKey))]);
   }
 
   async function putFiles({ id, mediaKey, mime }, { image, thumbnail }) {
@@ -185,7 +181,7 @@ export function createUploadQueue({ agencyId, storage, media, createId }) {
       // Without stored files, another tab has completed the upload and the record names its key.
       const isUnattached = upload.state !== 'attaching' && (await storage.readFiles(id)) !== null;
       await storage.removeUpload(id);
-      if (isUnattached) currentAttempt.then(() => removeRemoteFiles(upload));
+      if (isUnattached) currentAttempt.then(() => removeMediaFiles(media, upload.mediaKey));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { withTimeout } from '@callboard/core/media';
+import { withTimeout } from '@callboard/core/timeout';
 import { useEffect, useState } from 'react';
 import { useSyncStatus } from '../../../context/agency';
 import { useScheduleQuery } from '../../../context/schedule';
