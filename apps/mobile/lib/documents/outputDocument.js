@@ -11,7 +11,13 @@ const A4_SIZES_PT = {
 export async function outputDocument({ title, html, orientation, marginPt }) {
   // iOS takes its margins from this option, and Android from the document's @page rule.
   const margins = { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt };
-  const { uri } = await printToFileAsync({ html, margins, ...A4_SIZES_PT[orientation] });
+  // Without `textZoom`, Android scales the document's text by the device's font size.
+  const { uri } = await printToFileAsync({
+    html,
+    margins,
+    textZoom: 100,
+    ...A4_SIZES_PT[orientation],
+  });
   await saveFile({
     name: `${title}.pdf`,
     mime: 'application/pdf',

@@ -1,5 +1,5 @@
 import { createContext, useContext, useId, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, StatusBar, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
@@ -12,6 +12,9 @@ import { labelEnclosingModal } from './labelEnclosingModal';
 
 const NONE_OPTION = { value: null, label: 'None' };
 const MAX_LIST_HEIGHT = 6.5 * TOUCH_TARGET;
+
+// iOS and Android have no listbox role.
+const LIST_ROLE = Platform.select({ web: 'listbox', default: 'list' });
 
 const SelectionContext = createContext(null);
 
@@ -96,7 +99,7 @@ export function SelectField({
             renderRightIcon={() => null}
             flatListProps={{
               id: listId,
-              role: 'listbox',
+              role: LIST_ROLE,
               accessibilityLabel: accessibleName,
               CellRendererComponent: OptionCell,
             }}
@@ -127,6 +130,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   anchor: { position: 'absolute', inset: 0, visibility: 'hidden' },
   fill: { flex: 1 },
   list: {
+    // The library adds Android's status bar to a position that, edge to edge, already includes it.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radii.md,

@@ -1,5 +1,4 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { AppDialog } from './AppDialog';
 
 const ConfirmContext = createContext(null);
@@ -14,7 +13,6 @@ export function ConfirmProvider({ children }) {
   const [request] = requests;
 
   const confirm = useCallback((options) => {
-    Keyboard.dismiss();
     return new Promise((resolve) => setRequests((queue) => [...queue, { ...options, resolve }]));
   }, []);
 

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconAction } from '../controls/IconAction';
 import { ItemRow } from '../rows/ItemRow';
 import { radii, spacing, TOUCH_TARGET } from '../theme/scales';
@@ -20,13 +21,16 @@ function getMenuPosition(anchor, window) {
 export function OverflowMenu({ label = 'More actions', icon = 'dots-vertical', color, items }) {
   const styles = useStyles();
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const anchorRef = useRef(null);
   const [anchor, setAnchor] = useState({ x: 0, y: 0 });
   const [isOpen, setIsOpen] = useState(false);
   const visibleItems = items.filter(Boolean);
   if (visibleItems.length === 0) return null;
 
-  const measureAnchor = () => anchorRef.current?.measureInWindow((x, y) => setAnchor({ x, y }));
+  // Overlays are laid out inside the side insets, which a phone has in landscape.
+  const measureAnchor = () =>
+    anchorRef.current?.measureInWindow((x, y) => setAnchor({ x: x - insets.left, y }));
 
   function openMenu() {
     measureAnchor();

@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { createThemedStyles } from '../theme/themeContext';
 import { ModalLayer } from './ModalLayer';
@@ -7,16 +8,24 @@ import { ModalLayer } from './ModalLayer';
 export function Overlay({ label, dimmed = true, onDismiss, style, children }) {
   const styles = useStyles();
   const dismissOverlay = () => onDismiss?.();
+
+  // A field behind the overlay would otherwise keep the keyboard and receive what is typed.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  function handleBackdropRelease(event) {
+    // A touch browser would otherwise click whatever the closed overlay uncovers.
+    event.preventDefault();
+    // iOS has no key that hides the keyboard, and a tap meant for that must not discard the input.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else dismissOverlay();
+  }
+
   return (
     <Portal>
       <ModalLayer label={label} onDismiss={dismissOverlay}>
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={(event) => {
-            // A touch browser would otherwise click whatever the closed overlay uncovers.
-            event.preventDefault();
-            dismissOverlay();
-          }}
+          onResponderRelease={handleBackdropRelease}
           style={[StyleSheet.absoluteFill, dimmed && styles.backdrop]}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.area}>
