@@ -1,3 +1,4 @@
+import { toggleElement } from '@callboard/core/collections';
 import { PERSON_KIND_LABELS, PERSON_KINDS } from '@callboard/core/records';
 import { collapseWhitespace, foldText } from '@callboard/core/text';
 import {
@@ -10,12 +11,12 @@ import {
   Sheet,
   spacing,
 } from '@callboard/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useCan } from '../context/agency';
 import { usePeople } from '../lib/useRoster';
 import { useTask } from '../lib/useTask';
+import { ItemList } from './ItemList';
 import { PersonRow } from './PersonRow';
 
 const getPersonId = (person) => person.id;
@@ -70,10 +71,7 @@ function PickerSheet({
 
   function togglePerson(personId) {
     if (!multiple) onDone([personId]);
-    else
-      setCheckedIds((ids) =>
-        ids.includes(personId) ? ids.filter((id) => id !== personId) : [...ids, personId],
-      );
+    else setCheckedIds((ids) => toggleElement(ids, personId));
   }
 
   const creation = useTask(async (kind) => {
@@ -131,13 +129,11 @@ function PickerSheet({
         />
         {creation.error ? <Callout tone="error">{creation.error.message}</Callout> : null}
       </View>
-      <FlashList
+      <ItemList
         ref={listRef}
         data={people}
         keyExtractor={getPersonId}
         renderItem={renderPerson}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListFooterComponent={canCreate && isNewName ? <View>{creationRows}</View> : null}
         ListEmptyComponent={
           canCreate && isNewName ? null : (

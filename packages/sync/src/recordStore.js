@@ -1,5 +1,5 @@
+import { getOrInsert } from '@callboard/core/collections';
 import isEqual from 'fast-deep-equal';
-import { getOrInsert } from './support/collections.js';
 import { createEmitter, createKeyedEmitter } from './support/emitter.js';
 
 function pickLaterRevision(current, candidate) {

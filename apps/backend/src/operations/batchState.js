@@ -1,6 +1,7 @@
 import { isActiveAdmin } from '@callboard/core/accounts';
 import {
   getParentReference,
+  getRecordKey,
   getReferencedRecords,
   operationSchema,
 } from '@callboard/core/operations';
@@ -16,7 +17,6 @@ import {
   getRecordRef,
 } from '../database/references.js';
 import { affectsAccount } from './linkedAccount.js';
-import { getRecordKey } from './planBatch.js';
 
 function listRequiredRecords(operation) {
   const fieldDefs = getReferencedRecords(operation).filter(

@@ -3,6 +3,7 @@ import {
   checkOperation,
   createRefusal,
   getParentReference,
+  getRecordKey,
   getReferencedRecords,
   operationSchema,
 } from '@callboard/core/operations';
@@ -10,10 +11,6 @@ import { affectsAccount, checkLinkedAccount, updateLinkedAccount } from './linke
 
 // Firestore rejects a commit over 10 MiB, index entries included.
 const MAX_BATCH_BYTES = 3 * 1024 * 1024;
-
-export function getRecordKey({ collection, recordId }) {
-  return `${collection}/${recordId}`;
-}
 
 function getFieldDefs(records) {
   return new Map(

@@ -1,11 +1,11 @@
 import { formatDay, formatRelativeDay } from '@callboard/core/time';
 import { SectionHeading } from '@callboard/ui';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { EventCard } from '../EventCard';
 import { useToday } from '../../lib/useNow';
-import { listStyles, NO_SCROLL_ANCHOR } from './listStyles';
+import { ItemList } from '../ItemList';
+import { listStyles } from './listStyles';
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => (row.eventId ? 'event' : 'heading');
@@ -50,7 +50,7 @@ export function AgendaList({ days, personId, resetKey, header, emptyState, foote
     [personId],
   );
   return (
-    <FlashList
+    <ItemList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
@@ -61,8 +61,6 @@ export function AgendaList({ days, personId, resetKey, header, emptyState, foote
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={listStyles.content}
     />
   );

@@ -1,3 +1,4 @@
+import { joinDetails } from '@callboard/core/text';
 import { ItemRow, Panel, SectionHeading } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useAccount, useCan, useIsPending } from '../../context/agency';
@@ -14,9 +15,7 @@ function BookOutRow({ bookOut }) {
     <ItemRow
       icon="calendar-remove-outline"
       title={formatInterval(bookOut)}
-      subtitle={[bookOut.note || 'Unavailable', isPending && 'Waiting to sync']
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([bookOut.note || 'Unavailable', isPending && 'Waiting to sync'])}
       onPress={
         canEdit ? () => navigation.navigate('BookOutForm', { bookOutId: bookOut.id }) : undefined
       }

@@ -1,4 +1,5 @@
 import { hasChangedSinceNotice, sortLatestFirst, summarizeDelivery } from '@callboard/core/notices';
+import { joinDetails } from '@callboard/core/text';
 import { Callout, ItemRow, Panel, SectionHeading } from '@callboard/ui';
 import { useState } from 'react';
 import { useEventChildren } from '../../context/agency';
@@ -20,7 +21,7 @@ function NoticePanel({ log, isLatest }) {
       <Panel divided>
         <ItemRow
           title={log.message}
-          subtitle={details.filter(Boolean).join(' · ')}
+          subtitle={joinDetails(details)}
           onPress={listsRecipients ? undefined : () => setIsSheetOpen(true)}
         />
         {listsRecipients &&

@@ -1,4 +1,5 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
+import { joinDetails } from '@callboard/core/text';
 import { ItemRow, spacing } from '@callboard/ui';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePersonName } from '../../lib/usePersonName';
@@ -16,9 +17,7 @@ export function ParticipantRow({ personId, entry, event, showRole, tags, ...rowP
   const hasInlineTags =
     usePaneWidth() / useWindowDimensions().fontScale >= MIN_WIDTH_FOR_INLINE_TAGS;
   const isRoleShown = showRole && !(entry.role === 'other' && entry.label);
-  const roleText = [isRoleShown && PERSON_KIND_LABELS[entry.role], entry.label]
-    .filter(Boolean)
-    .join(' · ');
+  const roleText = joinDetails([isRoleShown && PERSON_KIND_LABELS[entry.role], entry.label]);
   return (
     <>
       <ItemRow

@@ -1,9 +1,9 @@
 import { searchTemplates } from '@callboard/core/templates';
 import { EmptyState, LoadingState, SearchField, spacing } from '@callboard/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecords, useSyncStatus } from '../../context/agency';
+import { ItemList } from '../ItemList';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
@@ -37,12 +37,10 @@ export function TemplateList({ renderTemplate, emptyAction, ...listProps }) {
           style={styles.search}
         />
       )}
-      <FlashList
+      <ItemList
         data={matches}
         keyExtractor={(template) => template.id}
         renderItem={({ item }) => renderTemplate(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<EmptyState title="No template found" message="Try another word." />}
         {...listProps}
       />

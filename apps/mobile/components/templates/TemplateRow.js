@@ -1,4 +1,5 @@
 import { formatDuration } from '@callboard/core/events';
+import { joinDetails } from '@callboard/core/text';
 import { Icon, ItemRow, radii, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '../../context/agency';
@@ -13,7 +14,7 @@ export function TemplateRow({ template, ...rowProps }) {
   return (
     <ItemRow
       title={template.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       numberOfLines={2}
       left={
         <View style={[styles.badge, { backgroundColor: tint.background }]}>

@@ -1,5 +1,5 @@
+import { toggleElement } from '@callboard/core/collections';
 import { ToggleChip } from '@callboard/ui';
-import { toggleElement } from './toggleElement';
 
 export function OptionChips({ options, selectedOptions, onChange }) {
   return options.map((option) => (

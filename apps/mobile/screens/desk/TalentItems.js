@@ -1,5 +1,6 @@
 import { getCoverPhotoKey } from '@callboard/core/people';
 import { formatSize, formatSizeWithUnit } from '@callboard/core/sizes';
+import { joinDetails } from '@callboard/core/text';
 import { AppText, createThemedStyles, Icon, ItemRow, Panel, radii, spacing } from '@callboard/ui';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -14,8 +15,7 @@ function formatMeasurements(sizes, units) {
     keys.some((key) => sizes[key]) &&
     keys.map((key) => formatSize(key, sizes[key], units) || '–').join('/');
   return (
-    [formatSizeWithUnit('height_cm', sizes.height_cm, units), figure].filter(Boolean).join(' · ') ||
-    'No sizes yet'
+    joinDetails([formatSizeWithUnit('height_cm', sizes.height_cm, units), figure]) || 'No sizes yet'
   );
 }
 

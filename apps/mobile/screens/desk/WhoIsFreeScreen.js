@@ -1,17 +1,16 @@
+import { toggleElement } from '@callboard/core/collections';
 import { AppButton, EmptyState, IconAction } from '@callboard/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
+import { ItemList } from '../../components/ItemList';
 import { Screen } from '../../components/Screen';
 import { usePreference } from '../../context/preferences';
 import { useUnits } from '../../lib/useUnits';
 import { usePaneWidth } from '../../navigation/usePaneWidth';
-import { NO_SCROLL_ANCHOR } from '../../components/agenda/listStyles';
 import { FilterSheet } from './FilterSheet';
 import { QuickFilters } from './QuickFilters';
 import { ResultSummary } from './ResultSummary';
 import { SelectionActions } from './SelectionActions';
 import { TalentRow, TalentTile } from './TalentItems';
-import { toggleElement } from './toggleElement';
 import { EMPTY_FILTERS, useTalentSearch } from './useTalentSearch';
 
 const MIN_TILE_WIDTH = 160;
@@ -93,14 +92,12 @@ export function WhoIsFreeScreen() {
         hasSelection && <SelectionActions personIds={selectedIds} interval={criteria.interval} />
       }
     >
-      <FlashList
+      <ItemList
         key={isGrid}
         data={talents}
         numColumns={isGrid ? Math.max(2, Math.floor(paneWidth / MIN_TILE_WIDTH)) : 1}
         keyExtractor={getTalentId}
         renderItem={renderTalent}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         ListEmptyComponent={<NoTalents search={search} />}
         ListHeaderComponent={
           <>

@@ -1,3 +1,4 @@
+import { ROLE_LABELS } from '@callboard/core/permissions';
 import {
   AppButton,
   AppText,
@@ -12,7 +13,6 @@ import { useState } from 'react';
 import { useIsOnline } from '../../context/agency';
 import { useServices } from '../../context/services';
 import { useTask } from '../../lib/useTask';
-import { ROLE_LABELS } from '../team/accessLabels';
 
 /** Lets the last admin promote one of the other active `accounts`. */
 export function HandOverSection({ accounts }) {

@@ -1,3 +1,4 @@
+import { ROLE_LABELS } from '@callboard/core/permissions';
 import { AppText, ItemRow, Panel, SectionHeading, SwitchRow } from '@callboard/ui';
 import Constants from 'expo-constants';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,6 @@ import { useAccount, useAgency } from '../../context/agency';
 import { useSignOut } from '../../lib/useSignOut';
 import { useTask } from '../../lib/useTask';
 import { useUnits } from '../../lib/useUnits';
-import { ROLE_LABELS } from '../team/accessLabels';
 import { getSettingsLinks } from './settingsLinks';
 
 export function SettingsScreen({ navigation }) {

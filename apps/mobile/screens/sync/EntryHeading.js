@@ -1,3 +1,4 @@
+import { joinDetails } from '@callboard/core/text';
 import { AppText, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useTimeFormat } from '../../lib/useTimeFormat';
@@ -13,7 +14,7 @@ export function EntryHeading({ entry }) {
         {entry.label || action}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(details)}
       </AppText>
     </View>
   );

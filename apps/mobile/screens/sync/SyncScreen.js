@@ -1,7 +1,7 @@
 import { OverflowMenu, Panel, SectionHeading, spacing } from '@callboard/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ItemList } from '../../components/ItemList';
 import { UploadList } from '../../components/media/UploadList';
 import { MAX_CONTENT_WIDTH, Screen } from '../../components/Screen';
 import { useQueueSummary } from '../../context/agency';
@@ -90,12 +90,11 @@ export function SyncScreen() {
         )
       }
     >
-      <FlashList
+      <ItemList
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
     </Screen>

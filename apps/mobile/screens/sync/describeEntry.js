@@ -1,4 +1,5 @@
 import { formatCustomValue } from '@callboard/core/customFields';
+import { MAP_FIELDS } from '@callboard/core/operations';
 import { formatSizeWithUnit, getSizeDefinition } from '@callboard/core/sizes';
 
 const RECORD_NOUNS = {
@@ -35,7 +36,6 @@ const FIELD_LABELS = {
   visibleToTalent: 'Visible to talent',
   answer: 'Answer',
 };
-const MAP_FIELDS = ['participants', 'custom', 'sizes', 'attachments'];
 
 const isBlank = (value) => value === undefined || value === null || value.length === 0;
 

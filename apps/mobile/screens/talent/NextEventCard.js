@@ -1,4 +1,5 @@
 import { getParticipantInterval } from '@callboard/core/schedule';
+import { joinDetails } from '@callboard/core/text';
 import { getDayKey } from '@callboard/core/time';
 import { getZoneCity, isAbroad } from '@callboard/core/zones';
 import { AppText, createThemedStyles, Panel, spacing, ToggleChip, Touchable } from '@callboard/ui';
@@ -28,9 +29,7 @@ export function NextEventCard({ booking: { event, personId, start, state }, now 
         <AppText variant="title" color="onPrimary" numberOfLines={3}>
           {event.title}
         </AppText>
-        <AppText color="onPrimary">
-          {[formatTimes(interval), event.location].filter(Boolean).join(' · ')}
-        </AppText>
+        <AppText color="onPrimary">{joinDetails([formatTimes(interval), event.location])}</AppText>
         {isAbroad(event) && (
           <AppText color="onPrimary">{`${formatInterval(interval, event.timeZone)} ${getZoneCity(event.timeZone)} time`}</AppText>
         )}

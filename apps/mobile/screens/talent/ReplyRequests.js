@@ -1,5 +1,6 @@
 import { isAwaitingReply } from '@callboard/core/replies';
 import { getParticipantInterval } from '@callboard/core/schedule';
+import { joinDetails } from '@callboard/core/text';
 import { ItemRow, Panel, SectionHeading, spacing, Tag } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
@@ -27,7 +28,7 @@ function ReplyRequest({ booking: { event, personId, state } }) {
       <ItemRow
         flush
         title={event.title}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         right={status !== 'none' && <Tag {...REPLY_TAGS[status]} />}
         chevron={false}
         onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}

@@ -1,13 +1,13 @@
 import { sortLatestFirst } from '@callboard/core/notices';
 import { AppText, EmptyState, Panel, spacing } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ItemList } from '../../components/ItemList';
 import { Screen } from '../../components/Screen';
 import { useRecord, useRecords } from '../../context/agency';
 import { useTimeFormat } from '../../lib/useTimeFormat';
-import { listStyles, NO_SCROLL_ANCHOR } from '../../components/agenda/listStyles';
+import { listStyles } from '../../components/agenda/listStyles';
 
 function UpdateCard({ update: { eventId, title, message, sentAt } }) {
   const navigation = useNavigation();
@@ -37,11 +37,10 @@ export function UpdatesScreen() {
   const updates = useMemo(() => sortLatestFirst(records), [records]);
   return (
     <Screen title="Updates" scroll={false}>
-      <FlashList
+      <ItemList
         data={updates}
         keyExtractor={getUpdateId}
         renderItem={renderUpdate}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <EmptyState

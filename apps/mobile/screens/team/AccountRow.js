@@ -1,7 +1,7 @@
+import { ROLE_LABELS } from '@callboard/core/permissions';
 import { ItemRow } from '@callboard/ui';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { useAccount } from '../../context/agency';
-import { ROLE_LABELS } from './accessLabels';
 import { AccountStateTag } from './AccountStateTag';
 
 export function AccountRow({ account, ...rowProps }) {

@@ -1,8 +1,8 @@
 import { getGrantableDefaults } from '@callboard/core/accounts';
-import { canGrant, ROLES } from '@callboard/core/permissions';
+import { canGrant, ROLE_LABELS, ROLES } from '@callboard/core/permissions';
 import { ChoiceChips, Panel, SectionHeading } from '@callboard/ui';
 import { useAccount } from '../../context/agency';
-import { ROLE_DESCRIPTIONS, ROLE_LABELS } from './accessLabels';
+import { ROLE_DESCRIPTIONS } from './accessLabels';
 
 /** `access` is `{ role, grants }`. Choosing another role resets the grants to its defaults. */
 export function RolePanel({ access, onChange, readOnly = false }) {

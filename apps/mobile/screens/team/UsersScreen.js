@@ -6,9 +6,9 @@ import {
   SearchField,
   spacing,
 } from '@callboard/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { ItemList } from '../../components/ItemList';
 import { Screen } from '../../components/Screen';
 import { useCan } from '../../context/agency';
 import { AccountRow } from './AccountRow';
@@ -44,11 +44,9 @@ export function UsersScreen({ navigation }) {
       }
     >
       <View style={styles.list}>
-        <FlashList
+        <ItemList
           data={accounts}
           keyExtractor={(account) => account.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.listContent}
           renderItem={({ item: account }) => (
             <AccountRow

@@ -1,5 +1,3 @@
-export const ROLE_LABELS = { admin: 'Admin', staff: 'Staff', talent: 'Talent' };
-
 export const ROLE_DESCRIPTIONS = {
   admin: 'Can do everything, including managing users and closing the agency.',
   staff: 'Books events and looks after people, within their permissions.',

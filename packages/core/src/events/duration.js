@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { templateSchema } from '../records/index.js';
 import { formatCount, parseDecimal } from '../text/index.js';
+import { MINUTES_PER_DAY } from '../time/index.js';
 
 const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MAX_INPUT_LENGTH = 40;
 
 const AMOUNT = '(\\d+(?:[.,]\\d+)?)';

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { createParticipant, isOnEvent } from '../records/index.js';
+import { createParticipant, isOnEvent, listParticipantIds } from '../records/index.js';
 
 const ROLE_ORDER = ['talent', 'client', 'staff', 'other'];
 
@@ -47,12 +47,6 @@ export function assignOptionOrders(previousParticipants, participants, getNextOr
   return updateParticipants(participants, personIds, (_, index) => ({
     optionOrder: getNextOrder(personIds[index]),
   }));
-}
-
-/** Firestore sorts map keys, so a record's order of addition is in `participantIds`. */
-function listParticipantIds({ participants, participantIds = [] }) {
-  const storedIds = participantIds.filter((personId) => Object.hasOwn(participants, personId));
-  return [...new Set([...storedIds, ...Object.keys(participants)])];
 }
 
 /** Sorts by role, with released people last, then by call time, then in order of addition. */

@@ -1,3 +1,4 @@
+import { listParticipantIds } from '../records/index.js';
 import { UPSERT_COLLECTIONS } from './mergeRules.js';
 
 function applyChange(target, { action, path, value }) {
@@ -15,16 +16,10 @@ function applyChange(target, { action, path, value }) {
   return result;
 }
 
-/** Keeps the order of insertion, as arrayUnion and arrayRemove do on the direct route. */
-function getParticipantIds({ participants, participantIds = [] }) {
-  const remainingIds = participantIds.filter((personId) => Object.hasOwn(participants, personId));
-  return [...new Set([...remainingIds, ...Object.keys(participants)])];
-}
-
 export function applyPatch(record, patch) {
   const patched = patch.reduce(applyChange, record);
   if (patched.participants === record.participants) return patched;
-  return { ...patched, participantIds: getParticipantIds(patched) };
+  return { ...patched, participantIds: listParticipantIds(patched) };
 }
 
 /** Adds the metadata and derived fields of a new record to complete `values`. */
@@ -36,7 +31,7 @@ export function buildRecord(
 ) {
   return {
     ...values,
-    ...(collection === 'events' && { participantIds: getParticipantIds(values) }),
+    ...(collection === 'events' && { participantIds: listParticipantIds(values) }),
     ...(collection === 'people' && { accountState: null }),
     id: recordId,
     agencyId,

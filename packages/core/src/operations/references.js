@@ -1,3 +1,7 @@
+export function getRecordKey({ collection, recordId }) {
+  return `${collection}/${recordId}`;
+}
+
 /** Returns the values that `operation` assigns, with map fields holding only the assigned entries. */
 export function getAssignedValues(operation) {
   if (operation.kind === 'create') return operation.values;

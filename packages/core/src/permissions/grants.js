@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const ROLES = ['admin', 'staff', 'talent'];
+export const ROLE_LABELS = { admin: 'Admin', staff: 'Staff', talent: 'Talent' };
 export const AREAS = ['events', 'people', 'templates', 'fields', 'users'];
 export const ACTIONS = ['view', 'create', 'edit', 'delete'];
 export const SCOPES = ['own', 'all'];

@@ -60,6 +60,12 @@ export function createParticipant(role, overrides) {
   return { role, label: '', booking: 'confirmed', optionOrder: null, slot: null, ...overrides };
 }
 
+/** Lists the keys of `participants` in order of addition, which Firestore keeps only in `participantIds`. */
+export function listParticipantIds({ participants, participantIds = [] }) {
+  const storedIds = participantIds.filter((personId) => Object.hasOwn(participants, personId));
+  return [...new Set([...storedIds, ...Object.keys(participants)])];
+}
+
 /** A released participant stays in the map but no longer counts as on the event. */
 export function isOnEvent(event, personId) {
   const entry = event.participants[personId];

@@ -1,4 +1,5 @@
 import { EVENT_STATUS_LABELS } from '../records/index.js';
+import { joinDetails } from '../text/index.js';
 import { getDayRange } from '../time/index.js';
 import { getBookingConflicts, getWorstSeverity } from './conflicts.js';
 import { getParticipantInterval } from './entries.js';
@@ -9,7 +10,7 @@ const CONFLICT_LABELS = { error: 'Conflict', warning: 'Option conflict' };
 
 function describeBookOut(index, booking) {
   return {
-    title: [index.getPersonName(booking.personId), 'Unavailable'].filter(Boolean).join(' · '),
+    title: joinDetails([index.getPersonName(booking.personId), 'Unavailable']),
     interval: booking.bookOut,
     status: null,
     rankLabel: null,

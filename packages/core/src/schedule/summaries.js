@@ -1,3 +1,4 @@
+import { appendValue } from '../collections/index.js';
 import { formatCount } from '../text/index.js';
 import { getDaysInterval } from '../time/index.js';
 
@@ -5,8 +6,7 @@ import { getDaysInterval } from '../time/index.js';
 export function groupEventIdsByType(index, interval, personId) {
   const eventIdsByType = new Map();
   for (const { id, event } of index.getEventEntries(interval, personId)) {
-    if (!eventIdsByType.has(event.typeId)) eventIdsByType.set(event.typeId, []);
-    eventIdsByType.get(event.typeId).push(id);
+    appendValue(eventIdsByType, event.typeId, id);
   }
   return eventIdsByType;
 }

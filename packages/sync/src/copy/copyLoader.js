@@ -1,5 +1,5 @@
+import { splitIntoChunks } from '@callboard/core/collections';
 import { yieldToEventLoop } from '../support/clock.js';
-import { splitIntoChunks } from '../support/collections.js';
 import { getShardDistance, getShardRange } from './shards.js';
 
 // The current week and the two before it hold every event that can be under way.

@@ -1,5 +1,5 @@
+import { getOrInsert } from '@callboard/core/collections';
 import isEqual from 'fast-deep-equal';
-import { getOrInsert } from '../support/collections.js';
 import { createScope } from '../support/scope.js';
 import { getShardId } from './shards.js';
 

@@ -1,5 +1,5 @@
+import { getOrInsert } from '@callboard/core/collections';
 import { parseStoredJson } from '../accountStorage.js';
-import { getOrInsert } from '../support/collections.js';
 import { STORAGE_FULL } from '../support/errors.js';
 import { getShardDistance } from './shards.js';
 

@@ -1,7 +1,7 @@
+import { splitIntoChunks } from '@callboard/core/collections';
 import { checkOperation, createPatch, getParentReference } from '@callboard/core/operations';
 import { pickWritableValues, withDefaults } from '@callboard/core/records';
 import { yieldToEventLoop } from '../support/clock.js';
-import { splitIntoChunks } from '../support/collections.js';
 import { createSyncError, UPDATE_REQUIRED } from '../support/errors.js';
 
 const RECORDS_PER_CHUNK = 200;

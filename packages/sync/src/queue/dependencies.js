@@ -1,5 +1,4 @@
-import { getReferencedRecords } from '@callboard/core/operations';
-import { getRecordKey } from '../support/collections.js';
+import { getRecordKey, getReferencedRecords } from '@callboard/core/operations';
 
 /** Returns the keys of the records that `operation` edits or names. */
 export function getDependencyKeys(operation) {

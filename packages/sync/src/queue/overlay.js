@@ -1,5 +1,5 @@
-import { applyOperation } from '@callboard/core/operations';
-import { getOrInsert, getRecordKey } from '../support/collections.js';
+import { getOrInsert } from '@callboard/core/collections';
+import { applyOperation, getRecordKey } from '@callboard/core/operations';
 
 /**
  * Lays queued operations over server records. An acknowledged operation stays in the overlay until

@@ -1,4 +1,5 @@
-import { getOrInsert, getRecordKey } from '../support/collections.js';
+import { getOrInsert } from '@callboard/core/collections';
+import { getRecordKey } from '@callboard/core/operations';
 import { createKeyedEmitter } from '../support/emitter.js';
 import { createOverlay } from './overlay.js';
 

@@ -1,5 +1,5 @@
+import { splitIntoChunks } from '@callboard/core/collections';
 import { parseStoredJson, QUEUE_PREFIX } from '../accountStorage.js';
-import { splitIntoChunks } from '../support/collections.js';
 
 const QUEUE_FORMAT_VERSION = 1;
 const KEYS_PER_READ = 500;

@@ -1,6 +1,5 @@
-import { createRefusal } from '@callboard/core/operations';
+import { createRefusal, getRecordKey } from '@callboard/core/operations';
 import { LIMITS } from '@callboard/core/records';
-import { getRecordKey } from '../support/collections.js';
 import { getDependencyKeys, isFailedCreate } from './dependencies.js';
 
 // A callable accepts 10 MB, and one character takes up to three bytes.

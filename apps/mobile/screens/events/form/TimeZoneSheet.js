@@ -1,8 +1,8 @@
 import { filterTimeZones, listTimeZones } from '@callboard/core/zones';
 import { AppText, EmptyState, ItemRow, SearchField, Sheet, spacing } from '@callboard/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { ItemList } from '../../../components/ItemList';
 
 /** Lists zones with their offsets at `time`. Mount it only while it is open. */
 export function TimeZoneSheet({ time, onSelect, onDismiss }) {
@@ -31,12 +31,10 @@ export function TimeZoneSheet({ time, onSelect, onDismiss }) {
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <ItemList
         data={filterTimeZones(zones, query)}
         keyExtractor={(zone) => zone.timeZone}
         renderItem={renderZone}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon="earth"

@@ -1,3 +1,4 @@
+import { joinDetails } from '@callboard/core/text';
 import { createThemedStyles, ItemRow, Panel, Sheet, spacing } from '@callboard/ui';
 import { FlatList } from 'react-native';
 import { EventCardView } from '../../../components/eventCardParts/EventCardView';
@@ -12,7 +13,7 @@ function BookOutCard({ bookOut, onPress }) {
       <ItemRow
         icon="calendar-remove-outline"
         title={`${personName} · Unavailable`}
-        subtitle={[formatInterval(bookOut), bookOut.note].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([formatInterval(bookOut), bookOut.note])}
         onPress={onPress}
       />
     </Panel>

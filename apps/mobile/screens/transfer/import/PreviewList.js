@@ -1,6 +1,6 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
 import { formatSizeWithUnit, getPresentSizeDefinitions } from '@callboard/core/sizes';
-import { formatCount } from '@callboard/core/text';
+import { formatCount, joinDetails } from '@callboard/core/text';
 import { AppText, createThemedStyles, EmptyState, spacing, Tag } from '@callboard/ui';
 import { listCustomValues } from '@callboard/core/customFields';
 import { FlashList } from '@shopify/flash-list';
@@ -9,8 +9,6 @@ import { EventStatusTag } from '../../../components/EventStatusTag';
 import { useRecord, useRecords } from '../../../context/agency';
 import { useTimeFormat } from '../../../lib/useTimeFormat';
 import { useUnits } from '../../../lib/useUnits';
-
-const joinDetails = (details) => details.filter(Boolean).join(' · ');
 
 function PreviewRow({ title, position, lines, tag }) {
   const styles = useStyles();

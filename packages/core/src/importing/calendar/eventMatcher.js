@@ -1,8 +1,8 @@
 import { mapInChunks } from '../../chunking/index.js';
+import { appendValue } from '../../collections/index.js';
 import { EVENT_UID_SUFFIX } from '../../exporting/index.js';
 import { idSchema } from '../../records/index.js';
 import { foldText } from '../../text/index.js';
-import { appendValue } from '../multimap.js';
 import { findAvailableId, hashRecordId } from '../recordIds.js';
 
 const getContentKey = ({ title, start, end }) => `${start} ${end} ${foldText(title)}`;

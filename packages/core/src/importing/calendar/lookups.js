@@ -1,6 +1,6 @@
 import { mapInChunks } from '../../chunking/index.js';
+import { appendValue } from '../../collections/index.js';
 import { foldText } from '../../text/index.js';
-import { appendValue } from '../multimap.js';
 
 /** Resolves to `findPerson({ id, name, email })`, which returns a person only if one alone fits. */
 export async function createPersonFinder(people, signal) {

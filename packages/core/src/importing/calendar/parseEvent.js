@@ -1,9 +1,9 @@
 import ICAL from 'ical.js';
 import { z } from 'zod';
+import { appendValue } from '../../collections/index.js';
 import { EVENT_DETAILS_PROPERTY } from '../../exporting/index.js';
 import { EVENT_STATUSES, participantSchema } from '../../records/index.js';
 import { collapseWhitespace } from '../../text/index.js';
-import { appendValue } from '../multimap.js';
 import { cleanText } from '../text.js';
 import { unfoldLines } from './unfoldLines.js';
 import { InvalidEventError } from './InvalidEventError.js';

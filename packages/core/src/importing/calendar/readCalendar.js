@@ -1,11 +1,11 @@
 import moment from 'moment';
 import { mapInChunks } from '../../chunking/index.js';
+import { appendValue } from '../../collections/index.js';
 import { formatCount } from '../../text/index.js';
 import { formatDayKey, getDayKey } from '../../time/index.js';
 import { splitComponents } from '../components.js';
 import { ImportError } from '../ImportError.js';
 import { checkRecordCount } from '../limits.js';
-import { appendValue } from '../multimap.js';
 import { createError, createPosition, createWarning, FILE_POSITION } from '../problems.js';
 import { hashRecordId } from '../recordIds.js';
 import { createOccurrence, expandSeries, getOccurrenceUid } from './expandSeries.js';

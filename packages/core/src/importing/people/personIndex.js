@@ -1,4 +1,4 @@
-import { appendValue } from '../multimap.js';
+import { appendValue } from '../../collections/index.js';
 import { containsName, getNameWords } from './joinName.js';
 
 // The last digits are the same with and without a country code or trunk prefix.

@@ -1,0 +1,15 @@
+import { FlashList } from '@shopify/flash-list';
+
+// FlashList anchors its first visible row by default, which would hide a new row or a better match above it.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+/** A FlashList for data that changes on screen. Its rows take a tap while the keyboard is open. */
+export function ItemList(listProps) {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      {...listProps}
+    />
+  );
+}

@@ -1,3 +1,0 @@
-export function toggleElement(list, element) {
-  return list.includes(element) ? list.filter((other) => other !== element) : [...list, element];
-}

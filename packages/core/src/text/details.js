@@ -1,0 +1,4 @@
+/** Joins the truthy `details` into one line, as in 'Shoot · Studio 4'. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}
