@@ -81,3 +81,17 @@ test("a talent's profile edit reaches the agency and keeps its notes", async ({ 
     .poll(() => agency.getRecord('people', amara.personId))
     .toMatchObject({ phone: '+39 02 555 0199', notes: 'Prefers mornings' });
 });
+
+test('Talent: an answered request keeps its position', async ({ page, agency }) => {
+  const talent = await agency.addUser({ role: 'talent' });
+  await agency.addEvent({ title: 'Resort', people: [talent] });
+  await agency.addEvent({ title: 'Denim', people: [talent] });
+  await signIn(page, talent);
+  const acceptButtons = getButton(page, /^Accept /);
+  await expect(acceptButtons).toHaveCount(2);
+
+  await acceptButtons.first().click();
+
+  await expect(acceptButtons.first()).toBeDisabled();
+  await expect(acceptButtons.last()).toBeEnabled();
+});

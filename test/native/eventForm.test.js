@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@callboard/core/records';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { createAgencyServer, renderApp } from './support';
 
 const START = Date.UTC(2099, 5, 10, 14, 15);
@@ -53,4 +53,14 @@ test('turning All day on and off again keeps the hours', async () => {
   await waitFor(() =>
     expect(getEvent()).toMatchObject({ title: 'Cover', start: START, allDay: false }),
   );
+});
+
+test('a failed save scrolls to an invalid field that is not a text input', async () => {
+  await openEventForm({ end: START - HOUR_MS });
+  View.prototype.measureLayout.mockImplementation((_, callback) => callback(16, 900));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await screen.findByText('End must be after the start');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 836 });
 });

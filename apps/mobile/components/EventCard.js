@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useOpenDetailParams } from '../navigation/openDetailContext';
 import { EventCardView } from './eventCardParts/EventCardView';
 
 /**
@@ -8,11 +9,13 @@ import { EventCardView } from './eventCardParts/EventCardView';
  */
 export const EventCard = memo(function EventCard({ eventId, dayKey, personId }) {
   const navigation = useNavigation();
+  const isOpen = useOpenDetailParams()?.eventId === eventId;
   return (
     <EventCardView
       eventId={eventId}
       dayKey={dayKey}
       personId={personId}
+      isOpen={isOpen}
       onPress={() => navigation.navigate('EventDetail', { eventId })}
     />
   );

@@ -1,5 +1,7 @@
-import { AppButton, EmptyState } from '@callboard/ui';
+import { AppButton, EmptyState, SubmitContext } from '@callboard/ui';
+import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { useTask } from '../lib/useTask';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { Screen } from './Screen';
@@ -11,9 +13,13 @@ import { Screen } from './Screen';
 export function FormScreen({ form, isAllowed, renderActions, onSave, onSaved, ...screenProps }) {
   const { isDirty } = useFormState({ control: form.control });
   const allowLeave = useLeaveGuard(isDirty);
+  const isSavedRef = useRef(false);
 
   const saveTask = useTask(async (values) => {
+    // The screen still receives taps while it animates away.
+    if (isSavedRef.current) return;
     const result = await onSave(values);
+    isSavedRef.current = true;
     allowLeave();
     onSaved(result);
   });
@@ -31,18 +37,16 @@ export function FormScreen({ form, isAllowed, renderActions, onSave, onSaved, ..
     );
   }
 
+  const submitForm = form.handleSubmit(saveTask.run);
   return (
-    <Screen
-      {...screenProps}
-      actions={renderActions?.(allowLeave)}
-      error={saveTask.error?.message}
-      footer={
-        <AppButton
-          label="Save"
-          loading={saveTask.isRunning}
-          onPress={form.handleSubmit(saveTask.run)}
-        />
-      }
-    />
+    // Enter submits in a browser. On a phone, the return key only closes the keyboard.
+    <SubmitContext value={Platform.select({ web: submitForm })}>
+      <Screen
+        {...screenProps}
+        actions={renderActions?.(allowLeave)}
+        error={saveTask.error?.message}
+        footer={<AppButton label="Save" loading={saveTask.isRunning} onPress={submitForm} />}
+      />
+    </SubmitContext>
   );
 }

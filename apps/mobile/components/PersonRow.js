@@ -1,12 +1,15 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
-import { ItemRow } from '@callboard/ui';
+import { ItemRow, useAppTheme } from '@callboard/ui';
 import { memo } from 'react';
 import { useIsPending } from '../context/agency';
+import { useOpenDetailParams } from '../navigation/openDetailContext';
 import { PersonAvatar } from './PersonAvatar';
 
 /** A list row. `onPress` receives the person's id, so that one callback can serve every row. */
 export const PersonRow = memo(function PersonRow({ person, onPress, ...rowProps }) {
   const isPending = useIsPending('people', person.id);
+  const { colors } = useAppTheme();
+  const isOpen = useOpenDetailParams()?.personId === person.id;
   const details = isPending ? ['Waiting to sync'] : person.tags;
   return (
     <ItemRow
@@ -14,6 +17,8 @@ export const PersonRow = memo(function PersonRow({ person, onPress, ...rowProps 
       subtitle={[PERSON_KIND_LABELS[person.kind], ...details].join(' · ')}
       left={<PersonAvatar personId={person.id} size={44} />}
       numberOfLines={1}
+      aria-current={isOpen || undefined}
+      style={isOpen && { backgroundColor: colors.primaryContainer }}
       onPress={() => onPress(person.id)}
       {...rowProps}
     />

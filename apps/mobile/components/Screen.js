@@ -1,5 +1,12 @@
-import { ButtonRow, Callout, createThemedStyles, FAB_CLEARANCE, spacing } from '@callboard/ui';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  ButtonRow,
+  Callout,
+  createThemedStyles,
+  FAB_CLEARANCE,
+  FormScrollView,
+  spacing,
+} from '@callboard/ui';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePane } from '../navigation/paneContext';
 import { OfflineBanner } from './OfflineBanner';
@@ -34,13 +41,11 @@ export function Screen({ title, actions, subheader, scroll = true, footer, error
       {!hasBannerBeside && <OfflineBanner />}
       <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
         {scroll ? (
-          <ScrollView
-            style={styles.scroller}
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={[styles.column, styles.content, fab && styles.contentAboveFab]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}
@@ -64,8 +69,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { borderBottomWidth: 1, borderBottomColor: colors.line, backgroundColor: colors.surface },
   body: { flex: 1 },
-  // In a browser, focusing a field also brings its label and error into view.
-  scroller: { scrollPaddingTop: spacing.xl, scrollPaddingBottom: 2 * spacing.xxl },
   column: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { OpenDetailContext } from './openDetailContext';
 import { PaneProvider } from './paneContext';
 import { getPaneLayout } from './paneLayout';
 import { PaneRouter } from './PaneRouter';
@@ -49,7 +50,9 @@ function PaneNavigator({ initialTabName, ...navigatorProps }) {
   const tabsDescriptor = descriptors[tabsRoute.key];
   const tabsPane = (
     <PaneProvider isTab isSplit={isSplit} width={tabWidth}>
-      {tabsDescriptor.render()}
+      <OpenDetailContext value={isSplit ? state.routes[1]?.params : undefined}>
+        {tabsDescriptor.render()}
+      </OpenDetailContext>
     </PaneProvider>
   );
   const emptyDetail = tab.emptyDetail ? (

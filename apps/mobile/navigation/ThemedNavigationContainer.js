@@ -1,8 +1,7 @@
-import { useAppTheme } from '@callboard/ui';
+import { OverlayHost, useAppTheme } from '@callboard/ui';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
 
 const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} · Callboard` : 'Callboard'),
@@ -32,7 +31,7 @@ export function ThemedNavigationContainer({ linkingConfig, onReady, children }) 
       onReady={onReady}
     >
       {/* Dialogs render here, so that they can read the providers above the navigator. */}
-      <Portal.Host>{children}</Portal.Host>
+      <OverlayHost>{children}</OverlayHost>
     </NavigationContainer>
   );
 }

@@ -1,25 +1,13 @@
 import { listCustomValues } from '@callboard/core/customFields';
-import { AppText, Panel, SectionHeading, spacing, ValueRow } from '@callboard/ui';
-import { StyleSheet, View } from 'react-native';
+import { Panel, SectionHeading, ValueRow } from '@callboard/ui';
+import { View } from 'react-native';
 import { useFieldDefs } from './useFieldDefs';
 
-const MAX_INLINE_LENGTH = 24;
-
-/** A lock marks a value that talents do not see. A long value goes under its label. */
+/** A lock marks a value that talents do not see. */
 function CustomValueRow({ fieldDef: { name, visibleToTalent }, text }) {
-  const isInline = text.length <= MAX_INLINE_LENGTH;
   return (
     <View role="group" aria-label={visibleToTalent ? name : `${name}, agency only`}>
-      <ValueRow
-        label={name}
-        icon={visibleToTalent ? undefined : 'lock-outline'}
-        value={isInline ? text : ''}
-      />
-      {!isInline && (
-        <AppText selectable variant="bodyStrong" style={styles.longValue}>
-          {text}
-        </AppText>
-      )}
+      <ValueRow label={name} icon={visibleToTalent ? undefined : 'lock-outline'} value={text} />
     </View>
   );
 }
@@ -39,7 +27,3 @@ export function CustomFieldValues({ target, values }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  longValue: { marginTop: -spacing.sm, marginBottom: spacing.md, marginHorizontal: spacing.lg },
-});

@@ -1,6 +1,6 @@
 import { getCardTimes, getEventOverview, getParticipantInterval } from '@callboard/core/schedule';
 import { getZoneCity, isAbroad } from '@callboard/core/zones';
-import { AppText, Panel, radii, spacing } from '@callboard/ui';
+import { AppText, isLargeText, Panel, radii, scaleLineCount, spacing } from '@callboard/ui';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useRecord } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
@@ -19,7 +19,7 @@ export function EventCardView({ eventId, personId, ...contentProps }) {
   return <CardContent event={event} personId={personId ?? readerId} {...contentProps} />;
 }
 
-function CardContent({ event, dayKey, personId, onPress }) {
+function CardContent({ event, dayKey, personId, isOpen, onPress }) {
   const timeFormat = useTimeFormat();
   const type = useEventType(event.typeId);
   const overview = useScheduleQuery(
@@ -29,20 +29,32 @@ function CardContent({ event, dayKey, personId, onPress }) {
   const interval = getParticipantInterval(event, personId);
   const [mainTime, ...otherTimes] = getCardTimes(interval, dayKey, timeFormat);
   const columnWidth = TIME_COLUMN_WIDTHS[timeFormat.uses24HourClock ? 'hours24' : 'hours12'];
+  const isStacked = isLargeText();
 
   return (
-    <Panel padded={false} onPress={onPress} style={styles.card}>
-      <View style={{ minWidth: columnWidth * PixelRatio.getFontScale() }}>
+    <Panel
+      padded={false}
+      onPress={onPress}
+      aria-current={isOpen || undefined}
+      style={[
+        styles.card,
+        isStacked && styles.stackedCard,
+        isOpen && { boxShadow: `0 0 0 2px ${type.tint.solid}` },
+      ]}
+    >
+      <View
+        style={isStacked ? styles.timeRow : { minWidth: columnWidth * PixelRatio.getFontScale() }}
+      >
         <AppText variant="label">{mainTime}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {otherTimes.join('\n')}
+          {otherTimes.join(isStacked ? ' · ' : '\n')}
         </AppText>
       </View>
       <View style={[styles.typeBar, { backgroundColor: type.tint.solid }]} />
       <View style={styles.body}>
         <AppText
           variant="subheading"
-          numberOfLines={2}
+          numberOfLines={scaleLineCount(2)}
           style={event.status === 'cancelled' && styles.cancelledTitle}
         >
           {event.title}
@@ -67,7 +79,7 @@ function CardContent({ event, dayKey, personId, onPress }) {
 
 function DetailLine({ parts }) {
   return (
-    <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+    <AppText variant="caption" color="textSecondary" numberOfLines={scaleLineCount(1)}>
       {parts.filter(Boolean).join(' · ')}
     </AppText>
   );
@@ -75,6 +87,14 @@ function DetailLine({ parts }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  stackedCard: { flexWrap: 'wrap' },
+  timeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+    width: '100%',
+  },
   typeBar: { width: 4, marginLeft: spacing.sm, marginRight: spacing.md, borderRadius: radii.full },
   body: { flex: 1 },
   cancelledTitle: { textDecorationLine: 'line-through' },

@@ -77,7 +77,12 @@ export function PhotoViewer({ collection, record, initialKey, canEdit, onDismiss
       />
       <View style={[styles.bar, { top: 0, paddingTop: insets.top + spacing.sm }]}>
         <IconAction icon="close" label="Close" color="white" onPress={onDismiss} />
-        <AppText variant="bodyStrong" color="white" aria-live="polite" style={styles.position}>
+        <AppText
+          variant="bodyStrong"
+          color="white"
+          accessibilityLiveRegion="polite"
+          style={styles.position}
+        >
           {index + 1} of {mediaKeys.length}
         </AppText>
         {canEdit && (

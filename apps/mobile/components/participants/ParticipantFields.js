@@ -1,5 +1,5 @@
 import { sortParticipantIds } from '@callboard/core/events';
-import { Callout } from '@callboard/ui';
+import { FormErrorCallout } from '@callboard/ui';
 import { useController } from 'react-hook-form';
 import { ParticipantGroup } from './ParticipantGroup';
 import { useIsPersonDeleted } from './useIsPersonDeleted';
@@ -15,12 +15,14 @@ const GROUPS = [
 export function ParticipantFields({ control, event, talentFooter, ...groupProps }) {
   const isPersonDeleted = useIsPersonDeleted();
   const { field, fieldState } = useController({ control, name: 'participants' });
-  const { value: participants, onChange } = field;
+  const { ref, value: participants, onChange } = field;
   const personIds = sortParticipantIds({ participants }).filter((id) => !isPersonDeleted(id));
 
   return (
     <>
-      {fieldState.error?.message && <Callout tone="error">{fieldState.error.message}</Callout>}
+      {fieldState.error?.message && (
+        <FormErrorCallout ref={ref} message={fieldState.error.message} />
+      )}
       {GROUPS.map((group) => (
         <ParticipantGroup
           key={group.title}

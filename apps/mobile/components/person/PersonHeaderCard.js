@@ -1,5 +1,5 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
-import { AppText, Panel, spacing, Tag } from '@callboard/ui';
+import { AppText, isLargeText, Panel, spacing, Tag } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '../../context/agency';
 import { PendingTag } from '../PendingTag';
@@ -17,7 +17,7 @@ export function PersonHeaderCard({ person, children }) {
   const isPending = useIsPending('people', person.id);
   return (
     <Panel style={styles.card}>
-      <View style={styles.identity}>
+      <View style={isLargeText() ? styles.stackedIdentity : styles.identity}>
         <PersonAvatar personId={person.id} size={80} />
         <View style={styles.text}>
           <AppText
@@ -45,6 +45,7 @@ export function PersonHeaderCard({ person, children }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: spacing.xxs },
+  stackedIdentity: { gap: spacing.sm },
+  text: { flexShrink: 1, gap: spacing.xxs },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -3,13 +3,19 @@ import { buildReplyValues } from '@callboard/core/replies';
 import { AppButton, ButtonRow, useSnackbar } from '@callboard/ui';
 import { useAccount, useActions } from '../../context/agency';
 
-/** Offers the answers that differ from the user's current `status`. */
-export function ReplyButtons({ event, status }) {
+const ANSWERS = [
+  { answer: 'declined', label: 'Decline', variant: 'secondary' },
+  { answer: 'accepted', label: 'Accept', variant: 'primary' },
+];
+
+/** Both buttons keep their positions after an answer, so that a double tap cannot reverse it. */
+export function ReplyButtons({ event, status, onAnswer }) {
   const { personId } = useAccount();
   const { createRecord } = useActions();
   const showSnackbar = useSnackbar();
 
   function saveReply(answer) {
+    onAnswer?.();
     createRecord(
       'replies',
       buildReplyValues(event, personId, answer),
@@ -22,21 +28,16 @@ export function ReplyButtons({ event, status }) {
 
   return (
     <ButtonRow>
-      {status !== 'declined' && (
+      {ANSWERS.map(({ answer, label, variant }) => (
         <AppButton
-          variant="secondary"
-          label="Decline"
-          aria-label={`Decline ${event.title}`}
-          onPress={() => saveReply('declined')}
+          key={answer}
+          variant={variant}
+          label={label}
+          aria-label={`${label} ${event.title}`}
+          disabled={answer === status}
+          onPress={() => saveReply(answer)}
         />
-      )}
-      {status !== 'accepted' && (
-        <AppButton
-          label="Accept"
-          aria-label={`Accept ${event.title}`}
-          onPress={() => saveReply('accepted')}
-        />
-      )}
+      ))}
     </ButtonRow>
   );
 }

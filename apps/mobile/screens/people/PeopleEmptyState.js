@@ -4,7 +4,7 @@ import { useCan, useSyncStatus } from '../../context/agency';
 
 const TITLES = { talent: 'No talents yet', staff: 'No staff yet', client: 'No clients yet' };
 
-export function PeopleEmptyState({ query, kind, onAdd, onImport, onSearchAll }) {
+export function PeopleEmptyState({ query, kind, isBelowOwnRow, onAdd, onImport, onSearchAll }) {
   const canCreate = useCan()('create', 'people');
   const { isReady } = useSyncStatus();
 
@@ -24,7 +24,7 @@ export function PeopleEmptyState({ query, kind, onAdd, onImport, onSearchAll }) 
   return (
     <EmptyState
       icon="account-multiple-outline"
-      title={TITLES[kind] ?? 'No people yet'}
+      title={TITLES[kind] ?? (isBelowOwnRow ? 'No one else yet' : 'No people yet')}
       message={
         canCreate
           ? 'Add them one by one, or bring in a spreadsheet or your contacts.'

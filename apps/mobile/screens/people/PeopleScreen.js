@@ -15,7 +15,7 @@ import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
-import { useCan } from '../../context/agency';
+import { useAccount, useCan } from '../../context/agency';
 import { usePeople } from '../../lib/useRoster';
 import { PeopleEmptyState } from './PeopleEmptyState';
 
@@ -34,6 +34,7 @@ const getPersonId = (person) => person.id;
 export function PeopleScreen({ navigation }) {
   const styles = useStyles();
   const can = useCan();
+  const ownPersonId = useAccount().personId;
   const listRef = useRef(null);
   const [filter, setFilter] = useState({ query: '', tab: 'all' });
   const kind = filter.tab === 'all' ? undefined : filter.tab;
@@ -52,6 +53,25 @@ export function PeopleScreen({ navigation }) {
   const renderPerson = useCallback(
     ({ item }) => <PersonRow person={item} onPress={openPerson} />,
     [openPerson],
+  );
+
+  // A new agency's list holds its founder, so the empty state follows that row.
+  const isUnfiltered = !kind && !filter.query;
+  const hasOtherPeople = people.some(({ id }) => !isUnfiltered || id !== ownPersonId);
+  const emptyState = (
+    <PeopleEmptyState
+      query={filter.query.trim()}
+      kind={kind}
+      isBelowOwnRow={people.length > 0}
+      onAdd={addPerson}
+      onImport={() => navigation.navigate('Import')}
+      onSearchAll={() => changeFilter({ tab: 'all' })}
+    />
+  );
+  const countText = (
+    <AppText variant="caption" color="textSecondary" style={styles.count}>
+      {formatCount(people.length, 'person', 'people')}
+    </AppText>
   );
 
   return (
@@ -93,22 +113,7 @@ export function PeopleScreen({ navigation }) {
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           contentContainerStyle={styles.listContent}
-          ListEmptyComponent={
-            <PeopleEmptyState
-              query={filter.query.trim()}
-              kind={kind}
-              onAdd={addPerson}
-              onImport={() => navigation.navigate('Import')}
-              onSearchAll={() => changeFilter({ tab: 'all' })}
-            />
-          }
-          ListFooterComponent={
-            people.length > 0 ? (
-              <AppText variant="caption" color="textSecondary" style={styles.count}>
-                {formatCount(people.length, 'person', 'people')}
-              </AppText>
-            ) : null
-          }
+          ListFooterComponent={hasOtherPeople ? countText : emptyState}
         />
       </View>
     </Screen>

@@ -11,6 +11,9 @@ const PAPER_MODES = {
   text: 'text',
 };
 
+// Paper limits the label to one line, which a larger scale would truncate.
+const MAX_FONT_SCALE = 1.5;
+
 const renderSpinner = ({ color }) => <ActivityIndicator aria-hidden color={color} />;
 
 /** While `loading`, presses are ignored but the button keeps its colour and keyboard focus. */
@@ -35,6 +38,7 @@ export function AppButton({
       mode={PAPER_MODES[variant]}
       icon={loading ? renderSpinner : icon}
       accessibilityLabel={accessibleName}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onPress={() => {
         if (!loading) onPress();
       }}

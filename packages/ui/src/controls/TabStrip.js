@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../display/AppText';
 import { spacing, TOUCH_TARGET } from '../theme/scales';
 import { createThemedStyles } from '../theme/themeContext';
@@ -6,8 +7,20 @@ import { Touchable } from './Touchable';
 
 export function TabStrip({ label, tabs, value, onChange, style }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const tabOffsetsRef = useRef({});
+  // At normal size, the narrow padding lets five tabs fit a 320-point screen.
+  const paddingHorizontal = useWindowDimensions().fontScale > 1.15 ? spacing.sm : spacing.xxs;
+
+  function selectTab(tabValue) {
+    // The previous tab stays partly visible, so the strip still reads as scrollable.
+    scrollRef.current.scrollTo({ x: Math.max(0, tabOffsetsRef.current[tabValue] - TOUCH_TARGET) });
+    onChange(tabValue);
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -22,8 +35,11 @@ export function TabStrip({ label, tabs, value, onChange, style }) {
               key={tab.value}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => onChange(tab.value)}
-              style={styles.tab}
+              onLayout={({ nativeEvent }) => {
+                tabOffsetsRef.current[tab.value] = nativeEvent.layout.x;
+              }}
+              onPress={() => selectTab(tab.value)}
+              style={[styles.tab, { paddingHorizontal }]}
             >
               <AppText variant="captionStrong" color={isSelected ? 'primary' : 'textSecondary'}>
                 {tab.label}
@@ -40,7 +56,7 @@ export function TabStrip({ label, tabs, value, onChange, style }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1 },
-  tabList: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.sm },
+  tabList: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
   tab: {
     flexGrow: 1,
     alignItems: 'center',
@@ -48,7 +64,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: TOUCH_TARGET,
     maxWidth: 160,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: spacing.sm,
   },
   indicator: {
     position: 'absolute',

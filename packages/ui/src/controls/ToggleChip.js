@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
+import { scaleLineCount } from '../theme/fontScale';
 import { radii, spacing, TOUCH_TARGET } from '../theme/scales';
 import { useAppTheme } from '../theme/themeContext';
 import { IconAction } from './IconAction';
@@ -30,7 +31,12 @@ export function ToggleChip({
         {...touchableProps}
       >
         {icon ? <Icon name={icon} size={18} color={text} /> : null}
-        <AppText variant="captionStrong" color={text} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          color={text}
+          numberOfLines={scaleLineCount(1)}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </Touchable>

@@ -3,9 +3,13 @@ import { typography } from '../theme/scales';
 import { createThemedStyles } from '../theme/themeContext';
 
 // Without textAlign, a right-to-left name would move to the far side of its row.
+// Without minWidth, a browser would let a long word overflow its row instead of breaking it.
 const variantStyles = StyleSheet.create(
   Object.fromEntries(
-    Object.entries(typography).map(([name, font]) => [name, { ...font, textAlign: 'left' }]),
+    Object.entries(typography).map(([name, font]) => [
+      name,
+      { ...font, minWidth: 0, textAlign: 'left' },
+    ]),
   ),
 );
 

@@ -4,6 +4,7 @@ import { radii, spacing, TOUCH_TARGET } from '../theme/scales';
 import { useAppTheme } from '../theme/themeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { MessageText } from './MessageText';
 
 const TONE_ICONS = { error: 'alert', warning: 'alert', success: 'check-circle-outline' };
 
@@ -25,9 +26,9 @@ export function Callout({ tone = 'primary', icon, title, actionLabel, onAction, 
           </AppText>
         ) : null}
         {children ? (
-          <AppText variant="caption" color={text}>
+          <MessageText variant="caption" color={text}>
             {children}
-          </AppText>
+          </MessageText>
         ) : null}
       </View>
       {actionLabel && onAction ? (

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/Touchable';
+import { isLargeText } from '../theme/fontScale';
 import { spacing, TOUCH_TARGET } from '../theme/scales';
 import { AppText } from './AppText';
 
 /** `actionName` is the accessible name, for when several sections share one `actionLabel`. */
 export function SectionHeading({ title, detail, actionLabel, actionName, onAction, style }) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, isLargeText() && styles.wrappingRow, style]}>
       <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
         {title}
       </AppText>
@@ -27,12 +28,13 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     minHeight: TOUCH_TARGET,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
-  title: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

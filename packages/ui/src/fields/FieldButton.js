@@ -4,11 +4,21 @@ import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { radii, spacing } from '../theme/scales';
 import { fieldStyles } from './FieldFrame';
+import { useFieldRef } from './useFieldRef';
 
 /** The control of a field whose value is chosen in a picker. */
-export function FieldButton({ label, valueText, placeholder, icon, onPress, ...touchableProps }) {
+export function FieldButton({
+  label,
+  valueText,
+  placeholder,
+  icon,
+  onPress,
+  ref,
+  ...touchableProps
+}) {
   return (
     <Touchable
+      ref={useFieldRef(ref)}
       aria-label={label}
       accessibilityValue={{ text: valueText ?? placeholder }}
       onPress={() => {
@@ -36,7 +46,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.md,
     borderRadius: radii.sm,
   },
   value: { flex: 1 },

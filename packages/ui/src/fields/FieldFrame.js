@@ -6,7 +6,7 @@ import { FieldMessage } from './FieldMessage';
 
 /** The layout of the control inside a FieldFrame. */
 export const fieldStyles = StyleSheet.create({
-  control: { flex: 1, minWidth: 0, minHeight: 50, paddingHorizontal: spacing.md },
+  control: { flex: 1, minWidth: 0, minHeight: 50, padding: spacing.md },
 });
 
 /** The outline, notched label and message that all fields share. The control carries the accessible name. */

@@ -1,17 +1,17 @@
-import { AppText } from '../display/AppText';
+import { MessageText } from '../display/MessageText';
 
 /** The error under a field, or its hint while there is no error. */
 export function FieldMessage({ error, hint, style }) {
   if (!error && !hint) return null;
   return (
-    <AppText
+    <MessageText
       role={error ? 'alert' : undefined}
-      aria-live={error ? 'polite' : undefined}
+      accessibilityLiveRegion={error ? 'polite' : undefined}
       variant="caption"
       color={error ? 'error' : 'textSecondary'}
       style={style}
     >
       {error || hint}
-    </AppText>
+    </MessageText>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconAction } from '../controls/IconAction';
 import { AppText } from '../display/AppText';
@@ -6,6 +6,8 @@ import { Icon } from '../display/Icon';
 import { spacing } from '../theme/scales';
 import { BareInput } from './BareInput';
 import { FieldFrame, fieldStyles } from './FieldFrame';
+import { SubmitContext } from './submitContext';
+import { useFieldRef } from './useFieldRef';
 
 export function TextField({
   label,
@@ -18,10 +20,13 @@ export function TextField({
   onFocus,
   onBlur,
   style,
+  ref,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useFieldRef(ref);
+  const submitForm = useContext(SubmitContext);
   return (
     <FieldFrame
       label={label}
@@ -32,11 +37,13 @@ export function TextField({
       style={style}
     >
       <BareInput
+        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error || hint}
         readOnly={disabled}
         secureTextEntry={secureTextEntry && !isRevealed}
+        onSubmitEditing={inputProps.multiline ? undefined : submitForm}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -71,6 +78,8 @@ const styles = StyleSheet.create({
   multiline: {
     minHeight: 96,
     maxHeight: 240,
+    // A browser's input then grows with its text, as a phone's does.
+    fieldSizing: 'content',
     paddingTop: 14,
     paddingBottom: 14,
     textAlignVertical: 'top',

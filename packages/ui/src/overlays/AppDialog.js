@@ -1,7 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppButton } from '../controls/AppButton';
 import { AppText } from '../display/AppText';
+import { MessageText } from '../display/MessageText';
+import { FormScrollView } from '../fields/FormScrollView';
 import { radii, spacing } from '../theme/scales';
 import { createThemedStyles } from '../theme/themeContext';
 import { Overlay } from './Overlay';
@@ -15,15 +17,21 @@ export function AppDialog({ visible, title, message, actions = [], onDismiss, ch
   const buttons = actions.filter(Boolean);
   const safeArea = { marginTop: insets.top, marginBottom: insets.bottom };
   return (
-    <Overlay label={title} onDismiss={onDismiss} style={[styles.position, safeArea]}>
+    // A choice must survive a stray tap, such as the second of a double tap on the opening button.
+    <Overlay
+      label={title}
+      dismissOnBackdrop={buttons.length < 2}
+      onDismiss={onDismiss}
+      style={[styles.position, safeArea]}
+    >
       <View style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" aria-level={2} variant="title">
             {title}
           </AppText>
-          {message ? <AppText color="textSecondary">{message}</AppText> : null}
+          {message ? <MessageText color="textSecondary">{message}</MessageText> : null}
           {children}
-        </ScrollView>
+        </FormScrollView>
         <View style={styles.actions}>
           {buttons.map((button, index) => (
             <AppButton

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Animated, BackHandler, StyleSheet, useAnimatedValue } from 'react-native';
+import { useOverlayRegistration } from './OverlayHost';
 
 const FADE_DURATION_MS = 150;
 
 /** Covers the app while mounted. Android's back button and VoiceOver's escape call `onDismiss`. */
 export function ModalLayer({ label, onDismiss, children }) {
+  useOverlayRegistration();
   const opacity = useAnimatedValue(0);
   const handleBackPress = useEffectEvent(() => {
     onDismiss();

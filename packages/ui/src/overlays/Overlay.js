@@ -5,7 +5,14 @@ import { createThemedStyles } from '../theme/themeContext';
 import { ModalLayer } from './ModalLayer';
 
 /** The base of dialogs, sheets and menus. `style` positions `children` in the area above the keyboard. */
-export function Overlay({ label, dimmed = true, onDismiss, style, children }) {
+export function Overlay({
+  label,
+  dimmed = true,
+  dismissOnBackdrop = true,
+  onDismiss,
+  style,
+  children,
+}) {
   const styles = useStyles();
   const dismissOverlay = () => onDismiss?.();
 
@@ -17,7 +24,7 @@ export function Overlay({ label, dimmed = true, onDismiss, style, children }) {
     event.preventDefault();
     // iOS has no key that hides the keyboard, and a tap meant for that must not discard the input.
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else dismissOverlay();
+    else if (dismissOnBackdrop) dismissOverlay();
   }
 
   return (

@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { radii, TOUCH_TARGET } from '../theme/scales';
+import { FAB_CLEARANCE, radii, spacing, TOUCH_TARGET } from '../theme/scales';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -41,7 +41,7 @@ export function SnackbarProvider({ children }) {
             current.key === snackbar.key ? { ...current, isVisible: false } : current,
           )
         }
-        wrapperStyle={[styles.wrapper, !action && styles.passThrough]}
+        wrapperStyle={[styles.wrapper, action ? styles.aboveFab : styles.passThrough]}
         style={styles.snackbar}
       >
         {snackbar.message}
@@ -53,6 +53,8 @@ export function SnackbarProvider({ children }) {
 const styles = StyleSheet.create({
   // Above the tab bar or a screen's footer.
   wrapper: { bottom: 68, alignSelf: 'center', maxWidth: 520 },
+  // The action would otherwise receive a tap that was aimed at the Fab.
+  aboveFab: { marginBottom: FAB_CLEARANCE - spacing.lg },
   passThrough: { pointerEvents: 'none' },
   snackbar: { borderRadius: radii.md },
   action: { minHeight: TOUCH_TARGET },

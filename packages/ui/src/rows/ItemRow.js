@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
+import { isLargeText } from '../theme/fontScale';
 import { spacing } from '../theme/scales';
 import { rowStyles } from './rowStyles';
 import { RowText } from './RowText';
@@ -22,6 +23,10 @@ export function ItemRow({
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
+  const isStacked = isLargeText();
+  const rightView = right ? (
+    <View style={isStacked ? styles.stackedRight : styles.right}>{right}</View>
+  ) : null;
   const row = (
     <Container
       onPress={onPress}
@@ -34,8 +39,10 @@ export function ItemRow({
         subtitle={subtitle}
         color={danger ? 'error' : 'text'}
         numberOfLines={numberOfLines}
-      />
-      {right ? <View style={styles.right}>{right}</View> : null}
+      >
+        {isStacked && rightView}
+      </RowText>
+      {!isStacked && rightView}
       {chevron && <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />}
     </Container>
   );
@@ -50,6 +57,7 @@ export function ItemRow({
 
 const styles = StyleSheet.create({
   right: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs },
+  stackedRight: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   chevron: { marginHorizontal: -spacing.xs },
   withAction: { flexDirection: 'row', alignItems: 'center' },
   actionInset: { paddingRight: spacing.xs },

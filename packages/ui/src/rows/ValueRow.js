@@ -5,6 +5,7 @@ import { Icon } from '../display/Icon';
 import { spacing, TOUCH_TARGET } from '../theme/scales';
 import { rowStyles } from './rowStyles';
 
+/** A value that does not fit beside its label goes under it. */
 export function ValueRow({ label, value, icon, onPress, flush = false, style, ...containerProps }) {
   const Container = onPress ? Touchable : View;
   return (
@@ -32,8 +33,14 @@ export function ValueRow({ label, value, icon, onPress, flush = false, style, ..
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET },
-  labelGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '50%' },
+  row: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.xxs,
+    minHeight: TOUCH_TARGET,
+  },
+  labelGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
-  value: { flex: 1, textAlign: 'right' },
+  value: { maxWidth: '100%' },
 });

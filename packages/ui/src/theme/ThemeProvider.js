@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { Icon } from '../display/Icon';
+import { OverlayHost } from '../overlays/OverlayHost';
 import { fonts, typography } from './scales';
 import { ThemeContext } from './themeContext';
 import { darkTheme, lightTheme } from './themes';
@@ -37,7 +38,7 @@ export function ThemeProvider({ children }) {
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        {children}
+        <OverlayHost>{children}</OverlayHost>
       </PaperProvider>
     </ThemeContext>
   );

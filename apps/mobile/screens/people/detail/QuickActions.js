@@ -1,12 +1,15 @@
 import { AppText, createThemedStyles, Icon, radii, spacing, Touchable } from '@callboard/ui';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDocuments } from '../../../lib/documents';
 import { useLinks } from '../../../lib/links';
 
+const MIN_ACTION_WIDTH = 56;
+
 function QuickAction({ icon, label, ...touchableProps }) {
   const styles = useStyles();
+  const flexBasis = MIN_ACTION_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Touchable style={styles.action} {...touchableProps}>
+    <Touchable style={[styles.action, { flexBasis }]} {...touchableProps}>
       <Icon name={icon} size={22} color="primary" />
       <AppText variant="smallStrong" color="primary" style={styles.label}>
         {label}
@@ -51,9 +54,9 @@ export function QuickActions({ person: { id, kind, phone, email } }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xxs,
     paddingVertical: spacing.sm,

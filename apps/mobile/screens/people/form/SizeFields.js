@@ -1,8 +1,10 @@
 import { isLengthSize, SIZE_DEFINITIONS } from '@callboard/core/sizes';
 import { FormTextField, Panel, spacing } from '@callboard/ui';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SizesHeading } from '../../../components/person/SizesHeading';
+
+const MIN_FIELD_WIDTH = 110;
 
 function getInputProps({ key, type }, units) {
   if (type === 'text') return {};
@@ -16,6 +18,7 @@ function getInputProps({ key, type }, units) {
 
 export function SizeFields({ control, onChangeUnits }) {
   const units = useWatch({ control, name: 'sizes.units' });
+  const minWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   return (
     <>
       <SizesHeading units={units} onChangeUnits={onChangeUnits} />
@@ -27,8 +30,7 @@ export function SizeFields({ control, onChangeUnits }) {
             name={`sizes.inputs.${definition.key}`}
             label={definition.label}
             autoComplete="off"
-
-            style={styles.field}
+            style={[styles.field, { minWidth }]}
             {...getInputProps(definition, units)}
           />
         ))}

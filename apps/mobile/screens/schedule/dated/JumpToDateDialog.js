@@ -23,7 +23,7 @@ export function JumpToDateDialog({ day, onSelect, onDismiss }) {
             onPress={() => shiftMonth(-12)}
           />
           <IconAction icon="chevron-left" label="Previous month" onPress={() => shiftMonth(-1)} />
-          <AppText aria-live="polite" variant="bodyStrong" style={styles.month}>
+          <AppText accessibilityLiveRegion="polite" variant="bodyStrong" style={styles.month}>
             {formatMonth(month)}
           </AppText>
           <IconAction icon="chevron-right" label="Next month" onPress={() => shiftMonth(1)} />

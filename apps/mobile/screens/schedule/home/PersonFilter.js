@@ -1,6 +1,7 @@
 import { getShortName } from '@callboard/core/text';
 import { IconAction, ToggleChip } from '@callboard/ui';
 import { useState } from 'react';
+import { PixelRatio } from 'react-native';
 import { PersonPicker } from '../../../components/PersonPicker';
 import { usePaneWidth } from '../../../navigation/usePaneWidth';
 
@@ -9,7 +10,7 @@ const MIN_CHIP_PANE_WIDTH = 380;
 
 export function PersonFilter({ person, onChange }) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const isIconOnly = usePaneWidth() < MIN_CHIP_PANE_WIDTH && !person;
+  const isIconOnly = usePaneWidth() < MIN_CHIP_PANE_WIDTH * PixelRatio.getFontScale() && !person;
   const accessibleName = `Filter by person: ${person?.fullName ?? 'Everyone'}`;
   const showPicker = () => setIsPickerVisible(true);
 

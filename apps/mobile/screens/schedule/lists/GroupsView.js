@@ -122,5 +122,5 @@ export function GroupsView({ personId }) {
 }
 
 const styles = StyleSheet.create({
-  periods: { paddingTop: spacing.sm, paddingBottom: 0 },
+  periods: { flexWrap: 'wrap', paddingTop: spacing.sm, paddingBottom: 0 },
 });
