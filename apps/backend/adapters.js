@@ -1,5 +1,5 @@
 /**
- * The one place where a deployment connects its providers to the server.
+ * The server's adapters for a deployment's providers.
  *
  * Replace a `null` with an object that has the method shown. Each method returns a promise that
  * rejects on failure. Read credentials inside the method, because the Firebase CLI loads this file

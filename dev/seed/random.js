@@ -2,7 +2,7 @@ import seedrandom from 'seedrandom';
 
 const UUID_TEMPLATE = 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx';
 
-/** Returns helpers whose results depend only on `seed` and the order of the calls. */
+/** Returns generators whose results depend only on `seed` and the order of the calls. */
 export function createRandom(seed) {
   const nextFraction = seedrandom(seed);
   const pickInteger = (minimum, maximum) =>

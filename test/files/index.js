@@ -5,7 +5,7 @@ export { createWorkbook } from './workbook.js';
 
 export const NOW = Date.UTC(2027, 0, 8, 12);
 
-export const joinLines = (...lines) => `${lines.flat(Infinity).join('\r\n')}\r\n`;
+const joinLines = (...lines) => `${lines.flat(Infinity).join('\r\n')}\r\n`;
 
 export const createCard = (version, ...lines) =>
   joinLines('BEGIN:VCARD', `VERSION:${version}`, lines, 'END:VCARD');

@@ -74,7 +74,7 @@ describe('closeAgency', () => {
     await assertRejectsWith(callAs(talent, 'closeAgency'), 'forbidden');
   });
 
-  test('disables other accounts for good', async () => {
+  test('disables other accounts permanently', async () => {
     await callAs(admin, 'closeAgency');
     assert.equal((await agency.getRecord('accounts', talent.id)).state, 'disabled');
     await assertRejectsWith(

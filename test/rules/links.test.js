@@ -15,15 +15,15 @@ const agency = await createIsolatedAgency();
 const owner = await addMember(agency);
 
 const PROTECTED_FIELDS = [
-  ['events', { participantIds: ['stranger'] }],
-  ['events', { participants: { stranger: createParticipant('talent') } }],
+  ['events', { participantIds: ['unrelated'] }],
+  ['events', { participants: { unrelated: createParticipant('talent') } }],
   ['events', { attachments: { board: { storageKey: 'other/record/file.jpg' } } }],
   ['people', { photoKeys: ['other/record/file.jpg'] }],
   ['people', { coverPhotoKey: 'other/record/file.jpg' }],
   ['people', { accountState: 'active' }],
-  ['bookOuts', { parentOwnerId: 'stranger' }],
+  ['bookOuts', { parentOwnerId: 'unrelated' }],
   ['bookOuts', { personId: 'missing' }],
-  ['replies', { parentOwnerId: 'stranger' }],
+  ['replies', { parentOwnerId: 'unrelated' }],
   ['replies', { eventId: 'missing' }],
 ];
 

@@ -95,7 +95,7 @@ test('a delete cannot also edit', async () => {
 test('deleting twice is allowed', async () => {
   const eventId = await createEventId();
   await owner.writeOperation(buildDelete('events', eventId));
-  await owner.writeOperation(buildDelete('events', eventId));
+  await assert.doesNotReject(owner.writeOperation(buildDelete('events', eventId)));
 });
 
 test('a record whose purge has started cannot be restored', async () => {

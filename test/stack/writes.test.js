@@ -13,7 +13,7 @@ import {
   waitUntil,
 } from './support/index.js';
 
-test('a lone edit of an owned record commits without the Function', async (context) => {
+test('a single edit of an owned record commits without the Function', async (context) => {
   const agency = await createTestAgency();
   const event = await agency.addEvent();
   const proxy = await startFaultProxy(addresses);

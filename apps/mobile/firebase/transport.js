@@ -38,7 +38,7 @@ export function createFirebaseTransport({ firestore, functions }, identity) {
     watchQuery: (query, observer) => watchQuery(agencyRef, query, observer),
     watchAgency: (observer) => watchDocument(agencyRef, observer),
     watchAccount: (observer) => watchDocument(accountRef, observer),
-    // On a phone the SDK does not hear that the network is back, and waits up to a minute.
+    // On a phone the SDK does not detect that the network is restored, and waits up to a minute.
     async reconnect() {
       await disableNetwork(firestore);
       await enableNetwork(firestore);

@@ -2,7 +2,7 @@ import { ACTIONS, AREAS, normalizeGrants } from '@callboard/core/permissions';
 import { applyAs, buildCreate, buildUpdate, INTERVAL } from '../../functions/support/index.js';
 import { createRulesClient } from './clients.js';
 
-export const FULL_GRANTS = AREAS.map((area) => ({ area, actions: ACTIONS, scope: 'all' }));
+const FULL_GRANTS = AREAS.map((area) => ({ area, actions: ACTIONS, scope: 'all' }));
 
 const VALID_EDITS = {
   events: { title: 'Edited' },

@@ -4,6 +4,7 @@ import { AppButton, useSnackbar } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { CustomFieldValues } from '../../components/customFields/CustomFieldValues';
 import { EventAttachments } from '../../components/media/EventAttachments';
+import { NotesSection } from '../../components/NotesSection';
 import { NoticeSection, StaleNoticeCallout } from '../../components/notices/NoticeSection';
 import { useIsPersonDeleted } from '../../components/participants/useIsPersonDeleted';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
@@ -13,7 +14,6 @@ import { useCan, useLoadedRecord } from '../../context/agency';
 import { useDocuments } from '../../lib/documents';
 import { ConflictList } from './ConflictList';
 import { EventActions } from './detail/EventActions';
-import { EventNotes } from './detail/EventNotes';
 import { EventPeople } from './detail/EventPeople';
 import { EventSummary } from './detail/EventSummary';
 import { SavePrompts } from './detail/SavePrompts';
@@ -74,8 +74,8 @@ function EventDetail({ event, params }) {
         onChange={canEdit ? saveChanges : undefined}
       />
       <CustomFieldValues target="event" values={event.custom} />
-      <EventNotes title="Notes" text={event.notes} />
-      <EventNotes title="Agency-only notes" text={event.agencyNotes} />
+      <NotesSection title="Notes" text={event.notes} />
+      <NotesSection title="Agency-only notes" text={event.agencyNotes} />
       <EventAttachments event={event} />
       {!event.shared && <NoticeSection event={event} />}
       {canEdit && <SavePrompts event={event} hasParticipants={hasParticipants} params={params} />}

@@ -1,7 +1,8 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
-import { AppText, IconAction, Panel, SectionHeading } from '@callboard/ui';
+import { IconAction } from '@callboard/ui';
 import { BookOutSection } from '../../components/bookOuts/BookOutSection';
 import { CustomFieldValues } from '../../components/customFields/CustomFieldValues';
+import { NotesSection } from '../../components/NotesSection';
 import { ContactSection } from '../../components/person/ContactSection';
 import { PersonHeaderCard } from '../../components/person/PersonHeaderCard';
 import { PhotosSection } from '../../components/person/PhotosSection';
@@ -37,14 +38,7 @@ function PersonDetail({ person, navigation }) {
       <BookOutSection person={person} />
       {isTalent && <ContactSection person={person} />}
       <CustomFieldValues target="person" values={person.custom} />
-      {person.notes ? (
-        <>
-          <SectionHeading title="Notes" />
-          <Panel>
-            <AppText selectable>{person.notes}</AppText>
-          </Panel>
-        </>
-      ) : null}
+      <NotesSection title="Notes" text={person.notes} />
       {!isTalent && <PhotosSection person={person} />}
     </Screen>
   );

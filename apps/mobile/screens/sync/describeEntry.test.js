@@ -47,7 +47,7 @@ test('a value is kept when its field is no longer on the device', () => {
   const patch = createPatch(
     'people',
     {},
-    { sizes: { height_cm: 177.5 }, custom: { gone: 'Vegan' } },
+    { sizes: { height_cm: 177.5 }, custom: { purgedField: 'Vegan' } },
   );
   expect(describeEntryChanges({ operation: { patch } }, context)).toEqual([
     'Height: 177.5 cm',

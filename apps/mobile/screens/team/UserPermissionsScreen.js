@@ -14,6 +14,7 @@ import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { Screen } from '../../components/Screen';
 import { useAccount, useIsOnline, useRecord } from '../../context/agency';
 import { useServices } from '../../context/services';
+import { useAccounts } from '../../lib/useAccounts';
 import { useTask } from '../../lib/useTask';
 import { useTimeFormat } from '../../lib/useTimeFormat';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
@@ -22,7 +23,6 @@ import { AccountRow } from './AccountRow';
 import { AccountStateTag } from './AccountStateTag';
 import { GrantsEditor } from './GrantsEditor';
 import { RolePanel } from './RolePanel';
-import { useAccounts } from './useAccounts';
 
 function AccountEditor({ account, isOnlyAdmin, navigation }) {
   const { api } = useServices();

@@ -11,8 +11,8 @@ import { View } from 'react-native';
 import { ItemList } from '../../components/ItemList';
 import { Screen } from '../../components/Screen';
 import { useCan } from '../../context/agency';
+import { useAccounts } from '../../lib/useAccounts';
 import { AccountRow } from './AccountRow';
-import { useAccounts } from './useAccounts';
 
 export function UsersScreen({ navigation }) {
   const styles = useStyles();

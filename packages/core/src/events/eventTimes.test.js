@@ -30,7 +30,7 @@ test('moving the start keeps the duration', () => {
   assert.deepEqual(moveStart(times, expected.start), expected);
 });
 
-test('moving the start leaves an invalid end in place', () => {
+test('moving the start leaves an invalid end unchanged', () => {
   const times = createTimes('2027-06-10T14:00', '2027-06-10T13:00');
   const expected = createTimes('2027-06-10T10:00', '2027-06-10T13:00');
   assert.deepEqual(moveStart(times, expected.start), expected);

@@ -18,7 +18,7 @@ process.env.TZ = 'Pacific/Auckland';
 const people = [
   { id: 'zoe', fullName: 'Zoë "Z" Lund', email: 'zoe@example.com' },
   { id: 'mei', fullName: 'Mei Kuroda' },
-  { id: 'gone', fullName: 'Deleted Person', deleted: true },
+  { id: 'removed', fullName: 'Deleted Person', deleted: true },
 ];
 const fieldDefs = [
   { id: 'rate', target: 'event', name: 'Rate', type: 'number' },
@@ -128,10 +128,13 @@ test('agency-only details are left out unless asked for', async () => {
 });
 
 test('hidden and deleted people are never listed', async () => {
-  const participants = { hidden: createParticipant('talent'), gone: createParticipant('talent') };
+  const participants = {
+    hidden: createParticipant('talent'),
+    removed: createParticipant('talent'),
+  };
   assert.doesNotMatch(
     await exportUnfolded({ ...CASTING, participants }, { includePrivate: true }),
-    /hidden|gone|Deleted/,
+    /hidden|removed|Deleted/,
   );
 });
 

@@ -9,7 +9,7 @@ const READABLE_ENTRY = /^(?!__MACOSX\/).*\.(xml|rels|ics)$/i;
 /** Returns the workbook parts and calendars of a zip archive, as bytes by path. */
 export function readArchive(bytes) {
   let unpackedByteCount = 0;
-  function filter({ name, originalSize }) {
+  function acceptEntry({ name, originalSize }) {
     if (!READABLE_ENTRY.test(name)) return false;
     unpackedByteCount += originalSize;
     if (unpackedByteCount <= MAX_UNPACKED_BYTES) return true;
@@ -18,7 +18,7 @@ export function readArchive(bytes) {
     );
   }
   try {
-    return unzipSync(bytes, { filter });
+    return unzipSync(bytes, { filter: acceptEntry });
   } catch (error) {
     if (error instanceof ImportError) throw error;
     throw new ImportError('This file is damaged. Save or download it again.', { cause: error });

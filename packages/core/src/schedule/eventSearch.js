@@ -1,7 +1,5 @@
-import { foldText, getSearchTerms } from '../text/index.js';
+import { containsAllTerms, foldText, getSearchTerms } from '../text/index.js';
 import { ALL_TIME } from '../time/index.js';
-
-const containsAll = (text, terms) => terms.every((term) => text.includes(term));
 
 /**
  * Searches events by title, location and participant name. Folded text is cached per day. A query
@@ -39,8 +37,8 @@ export function createEventSearch(index) {
   function findInBucket(bucket, terms, query) {
     const day = getSearchDay(bucket);
     if (day.rejectedQuery && query.startsWith(day.rejectedQuery)) return [];
-    const matches = containsAll(day.allText, terms)
-      ? day.entries.filter((_, position) => containsAll(day.texts[position], terms))
+    const matches = containsAllTerms(day.allText, terms)
+      ? day.entries.filter((_, position) => containsAllTerms(day.texts[position], terms))
       : [];
     if (matches.length === 0) day.rejectedQuery = query;
     return matches;

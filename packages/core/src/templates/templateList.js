@@ -1,4 +1,4 @@
-import { foldText, getSearchTerms } from '../text/index.js';
+import { containsAllTerms, foldText, getSearchTerms } from '../text/index.js';
 
 /** Returns the templates whose name, title or location matches `query`, sorted by name. */
 export function searchTemplates(templates, query) {
@@ -6,7 +6,7 @@ export function searchTemplates(templates, query) {
   return templates
     .filter(({ name, title, location }) => {
       const searchText = foldText(`${name} ${title} ${location}`);
-      return terms.every((term) => searchText.includes(term));
+      return containsAllTerms(searchText, terms);
     })
     .sort((first, second) => first.name.localeCompare(second.name));
 }

@@ -30,3 +30,7 @@ export function collapseWhitespace(text) {
 export function getSearchTerms(query) {
   return splitWords(foldText(query));
 }
+
+export function containsAllTerms(foldedText, terms) {
+  return terms.every((term) => foldedText.includes(term));
+}

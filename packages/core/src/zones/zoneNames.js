@@ -1,10 +1,10 @@
 import moment from 'moment-timezone';
-import { foldText, getSearchTerms } from '../text/index.js';
+import { containsAllTerms, foldText, getSearchTerms } from '../text/index.js';
 
 const REGION_PATTERN =
   /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
 
-/** Listed first, and searchable by the places that share the zone without naming it. */
+/** Listed first, and searchable by the locations that share the zone without naming it. */
 const COMMON_ZONES = {
   'America/New_York': 'Miami, Boston, Atlanta, US Eastern',
   'Europe/London': 'Manchester, United Kingdom',
@@ -45,6 +45,6 @@ export function filterTimeZones(zones, query) {
   const terms = getSearchTerms(query);
   return zones.filter((zone) => {
     const searchText = foldText(Object.values(zone).join(' '));
-    return terms.every((term) => searchText.includes(term));
+    return containsAllTerms(searchText, terms);
   });
 }

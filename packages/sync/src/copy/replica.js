@@ -80,7 +80,7 @@ export function createReplica(source, store) {
     missingShardIds,
     dirtyShardIds,
     cursor: null,
-    // The cursor without the advances of live snapshots, which can precede the news of a purge.
+    // The cursor without the advances of live snapshots, which can precede a new `purgedThrough`.
     verifiedCursor: null,
     isLoaded: false,
     applyChanges,

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { FAB_CLEARANCE, radii, spacing, TOUCH_TARGET } from '../theme/scales';
 
@@ -18,6 +18,8 @@ export function SnackbarProvider({ children }) {
 
   const showSnackbar = useCallback((message, options) => {
     setSnackbar(({ key }) => ({ ...options, message, key: key + 1, isVisible: true }));
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
   const action = snackbar.actionLabel

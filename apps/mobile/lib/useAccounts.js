@@ -1,7 +1,7 @@
 import { ROLES } from '@callboard/core/permissions';
-import { foldText, getSearchTerms } from '@callboard/core/text';
+import { containsAllTerms, foldText, getSearchTerms } from '@callboard/core/text';
 import { useMemo } from 'react';
-import { useAccount, useRecords } from '../../context/agency';
+import { useAccount, useRecords } from '../context/agency';
 
 /** The accounts that the user may view and that match `query`, by role and then by name. */
 export function useAccounts(query = '') {
@@ -26,7 +26,7 @@ export function useAccounts(query = '') {
   return useMemo(() => {
     const terms = getSearchTerms(query);
     return entries
-      .filter(({ searchText }) => terms.every((term) => searchText.includes(term)))
+      .filter(({ searchText }) => containsAllTerms(searchText, terms))
       .map(({ account }) => account);
   }, [entries, query]);
 }

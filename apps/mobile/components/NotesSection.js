@@ -1,6 +1,6 @@
 import { AppText, Panel, SectionHeading } from '@callboard/ui';
 
-export function EventNotes({ title, text }) {
+export function NotesSection({ title, text }) {
   if (!text) return null;
   return (
     <>
