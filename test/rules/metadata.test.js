@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { serverTimestamp, Timestamp } from 'firebase/firestore';
 import {
