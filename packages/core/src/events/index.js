@@ -1,8 +1,26 @@
-export * from './duration.js';
-export * from './eventForm.js';
 export * from './eventTimes.js';
-export * from './eventTypes.js';
-export * from './participantForm.js';
 export * from './participants.js';
 export * from './rivalOptions.js';
-export * from './slots.js';
+
+// Exported by name, because `export *` would build the zod schemas before their first use.
+export { durationInputSchema, formatDuration, parseDuration } from './duration.js';
+export {
+  createEventFormSchema,
+  createTrimmedSchema,
+  getDuplicateValues,
+  hasValidTimes,
+  toEventFormValues,
+} from './eventForm.js';
+export { createEventTypeFormSchema, getLeastUsedColor, sortEventTypes } from './eventTypes.js';
+export { createParticipantFormSchema, toParticipantFormValues } from './participantForm.js';
+export {
+  assignSlots,
+  createSlotSchema,
+  createSlotSeriesSchema,
+  getSlotOffset,
+  getSlotWallTime,
+  isSingleDay,
+  isSlotInside,
+  rebaseSlots,
+  toSlotInputs,
+} from './slots.js';

@@ -1,20 +1,8 @@
-import { z } from 'zod';
-
 export const ROLES = ['admin', 'staff', 'talent'];
 export const ROLE_LABELS = { admin: 'Admin', staff: 'Staff', talent: 'Talent' };
 export const AREAS = ['events', 'people', 'templates', 'fields', 'users'];
 export const ACTIONS = ['view', 'create', 'edit', 'delete'];
 export const SCOPES = ['own', 'all'];
-
-export const grantsSchema = z
-  .array(
-    z.strictObject({
-      area: z.enum(AREAS),
-      actions: z.array(z.enum(ACTIONS)).max(ACTIONS.length),
-      scope: z.enum(SCOPES),
-    }),
-  )
-  .max(AREAS.length * ACTIONS.length * SCOPES.length);
 
 const DEFAULT_GRANTS = {
   admin: AREAS.map((area) => ({ area, actions: ACTIONS, scope: 'all' })),

@@ -1,8 +1,34 @@
 export * from './codec.js';
 export * from './constants.js';
-export * from './customValues.js';
+export * from './intervalErrors.js';
 export * from './limits.js';
 export * from './mediaKeys.js';
-export * from './recordSchemas.js';
 export * from './recordValues.js';
-export * from './valueSchemas.js';
+
+// Exported by name, because `export *` would build the zod schemas before their first use.
+export { getCustomValueError } from './customValues.js';
+export {
+  bookOutSchema,
+  eventSchema,
+  eventTypeSchema,
+  fieldDefSchema,
+  participantSchema,
+  personSchema,
+  RECORD_SCHEMAS,
+  sizesSchema,
+  templateSchema,
+  WRITABLE_COLLECTIONS,
+} from './recordSchemas.js';
+export {
+  createIntervalRefinement,
+  createListSchema,
+  createMapSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  customValuesSchema,
+  emailSchema,
+  idSchema,
+  mediaKeySchema,
+  timeSchema,
+  typeIdSchema,
+} from './valueSchemas.js';

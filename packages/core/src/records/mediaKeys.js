@@ -1,9 +1,3 @@
-import { z } from 'zod';
-
-export const mediaKeySchema = z
-  .string()
-  .regex(/^[\w-]{1,128}\/[\w-]{1,128}\/[\w-]{1,128}\.(jpg|png)$/, 'Invalid media key');
-
 export function createMediaKey({ agencyId, recordId, fileId, mime }) {
   return `${agencyId}/${recordId}/${fileId}.${mime === 'image/png' ? 'png' : 'jpg'}`;
 }

@@ -11,7 +11,6 @@ import {
   TEXT_SIZE_KEYS,
 } from './constants.js';
 import { LIMITS } from './limits.js';
-import { mediaKeySchema } from './mediaKeys.js';
 import {
   createIntervalRefinement,
   createListSchema,
@@ -21,6 +20,7 @@ import {
   customValuesSchema,
   emailSchema,
   idSchema,
+  mediaKeySchema,
   timeSchema,
   typeIdSchema,
 } from './valueSchemas.js';

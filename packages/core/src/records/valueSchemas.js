@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS } from './constants.js';
+import { getIntervalError } from './intervalErrors.js';
 import { LIMITS } from './limits.js';
 
 // The first character excludes `__proto__` and the `__name__` form that Firestore reserves.
@@ -38,6 +38,10 @@ export const typeIdSchema = z
   .min(1, 'Choose an event type')
   .pipe(idSchema);
 
+export const mediaKeySchema = z
+  .string()
+  .regex(/^[\w-]{1,128}\/[\w-]{1,128}\/[\w-]{1,128}\.(jpg|png)$/, 'Invalid media key');
+
 export const timeSchema = z
   .int('Choose a date and time')
   .min(LIMITS.earliestTime, 'Choose a date from 1970 onward')
@@ -48,15 +52,6 @@ export const customValuesSchema = createMapSchema(
   LIMITS.customValueCount,
   'custom values',
 );
-
-/** Returns the message for the `end` field, or null if the interval is valid. */
-export function getIntervalError({ start, end, allDay }, maxDays = Infinity) {
-  if (end <= start) return 'End must be after the start';
-  if (end - start > maxDays * DAY_MS) return `An event can last at most ${maxDays} days`;
-  if (allDay && (start % DAY_MS !== 0 || end % DAY_MS !== 0))
-    return 'All-day dates must be whole days';
-  return null;
-}
 
 export function createIntervalRefinement(maxDays) {
   return (interval, context) => {

@@ -1,14 +1,15 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
+import { tz } from './zoneDatabase.js';
 
 // A wall time is a clock reading encoded as epoch milliseconds in UTC. Unlike a local Date, it can
 // hold a reading that the device's zone skips. A null `timeZone` is the device's zone.
 
 function toZonedMoment(time, timeZone) {
-  return timeZone ? moment.tz(time, timeZone) : moment(time);
+  return timeZone ? tz(time, timeZone) : moment(time);
 }
 
 export function isTimeZone(name) {
-  return Boolean(name) && moment.tz.zone(name) !== null;
+  return Boolean(name) && tz.zone(name) !== null;
 }
 
 export function toWallTime(time, timeZone) {

@@ -1,5 +1,5 @@
-import moment from 'moment-timezone';
 import { containsAllTerms, foldText, getSearchTerms } from '../text/index.js';
+import { tz } from './zoneDatabase.js';
 
 const REGION_PATTERN =
   /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
@@ -32,12 +32,12 @@ export function getZoneCity(timeZone) {
 
 /** Lists `{ timeZone, city, region, offset }` for every zone, with the UTC offset at `time`. */
 export function listTimeZones(time) {
-  const regionalZones = moment.tz.names().filter((name) => REGION_PATTERN.test(name));
+  const regionalZones = tz.names().filter((name) => REGION_PATTERN.test(name));
   return [...new Set([...Object.keys(COMMON_ZONES), ...regionalZones, 'UTC'])].map((timeZone) => ({
     timeZone,
     city: getZoneCity(timeZone),
     region: COMMON_ZONES[timeZone] ?? timeZone.split('/')[0],
-    offset: moment.tz(time, timeZone).format('[GMT]Z'),
+    offset: tz(time, timeZone).format('[GMT]Z'),
   }));
 }
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 import { Icon } from '../display/Icon';
 import { OverlayHost } from '../overlays/OverlayHost';
 import { fonts, typography } from './scales';
@@ -11,22 +11,24 @@ const PAPER_SETTINGS = {
   icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} />,
 };
 
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle every component.
 function buildPaperTheme({ dark, colors }) {
-  const baseTheme = dark ? MD3DarkTheme : MD3LightTheme;
   const baseFonts = configureFonts({
     config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
   });
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts: { ...baseFonts, labelLarge: { ...baseFonts.labelLarge, ...typography.bodyStrong } },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       secondaryContainer: colors.primaryContainer,
       onSecondaryContainer: colors.onPrimaryContainer,
       onBackground: colors.text,
       onSurface: colors.text,
       onSurfaceVariant: colors.textSecondary,
+      inverseOnSurface: colors.onInverseSurface,
       outlineVariant: colors.line,
     },
   };

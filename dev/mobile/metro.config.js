@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@callboard/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
