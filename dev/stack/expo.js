@@ -50,12 +50,12 @@ export async function fetchWebBundle(webUrl) {
 
 /** Exports a minified web build of the Expo project in `projectDirectory`. */
 export async function exportWebBuild(
-  { projectDirectory = DEV_PROJECT_DIRECTORY, outputDirectory, extraArgs = [] },
+  { projectDirectory = DEV_PROJECT_DIRECTORY, outputDirectory, extraArgs = [], env },
   onExit,
 ) {
   const { failed } = await spawnExpo(
     ['export', '--platform', 'web', '--output-dir', outputDirectory, ...extraArgs],
-    { cwd: projectDirectory, env: { EXPO_OFFLINE: '1' } },
+    { cwd: projectDirectory, env: { EXPO_OFFLINE: '1', ...env } },
     onExit,
   );
   if (failed) throw new SetupError(`The web export of ${projectDirectory} failed.`);
