@@ -1,5 +1,6 @@
 // The other files call handlers in-process. This one covers what they skip: HTTP and real triggers.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { adminSdk, createClient, createTestAgency, waitUntil } from '../support/index.js';
 
@@ -57,4 +58,15 @@ test('a deleted person can no longer sign in', async (context) => {
   await client.callFunction('applyOperations', { operations: [operation] });
   await waitUntil(async () => (await adminSdk.auth.getUser(talent.id)).disabled);
   await assert.rejects(createClient(talent), { code: 'auth/user-disabled' });
+});
+
+test('registering a push token removes it from the account that held it before', async () => {
+  const pushTokens = [randomUUID()];
+  const previousUser = await agency.addUser({ role: 'talent', pushTokens });
+  await agency.addUser({ role: 'talent', pushTokens });
+
+  const settingsRef = adminSdk.firestore.doc(
+    `${agency.ref.path}/accounts/${previousUser.id}/private/push`,
+  );
+  await waitUntil(async () => (await settingsRef.get()).get('pushTokens').length === 0);
 });

@@ -1,4 +1,5 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
+import { joinDetails } from '@callboard/core/text';
 import { ItemRow, useAppTheme } from '@callboard/ui';
 import { memo } from 'react';
 import { useIsPending } from '../context/agency';
@@ -14,7 +15,7 @@ export const PersonRow = memo(function PersonRow({ person, onPress, ...rowProps 
   return (
     <ItemRow
       title={person.fullName}
-      subtitle={[PERSON_KIND_LABELS[person.kind], ...details].join(' · ')}
+      subtitle={joinDetails([PERSON_KIND_LABELS[person.kind], ...details])}
       left={<PersonAvatar personId={person.id} size={44} />}
       numberOfLines={1}
       aria-current={isOpen || undefined}

@@ -1,4 +1,5 @@
 import { getCardTimes, getEventOverview, getParticipantInterval } from '@callboard/core/schedule';
+import { joinDetails } from '@callboard/core/text';
 import { getZoneCity, isAbroad } from '@callboard/core/zones';
 import { AppText, isLargeText, Panel, radii, scaleLineCount, spacing } from '@callboard/ui';
 import { PixelRatio, StyleSheet, View } from 'react-native';
@@ -80,7 +81,7 @@ function CardContent({ event, dayKey, personId, isOpen, onPress }) {
 function DetailLine({ parts }) {
   return (
     <AppText variant="caption" color="textSecondary" numberOfLines={scaleLineCount(1)}>
-      {parts.filter(Boolean).join(' · ')}
+      {joinDetails(parts)}
     </AppText>
   );
 }

@@ -1,4 +1,5 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
+import { joinDetails } from '@callboard/core/text';
 import { AppText, isLargeText, Panel, spacing, Tag } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '../../context/agency';
@@ -29,7 +30,7 @@ export function PersonHeaderCard({ person, children }) {
             {person.fullName}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {person.tags.join(' · ') || PERSON_KIND_LABELS[person.kind]}
+            {joinDetails(person.tags) || PERSON_KIND_LABELS[person.kind]}
           </AppText>
           <View style={styles.tags}>
             {!person.shared && <Tag {...ACCOUNT_TAGS[person.accountState ?? 'none']} />}

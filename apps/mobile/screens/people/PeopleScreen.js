@@ -10,9 +10,9 @@ import {
   TabStrip,
   ToggleChip,
 } from '@callboard/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { ItemList } from '../../components/ItemList';
 import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
 import { useAccount, useCan } from '../../context/agency';
@@ -26,8 +26,6 @@ const TABS = [
     label: PERSON_KIND_LABELS[kind],
   })),
 ];
-// Anchoring the first visible row would scroll the best matches of a search out of view.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getPersonId = (person) => person.id;
 
@@ -105,13 +103,11 @@ export function PeopleScreen({ navigation }) {
       fab={can('create', 'people') && <Fab label="New person" onPress={addPerson} />}
     >
       <View style={styles.list}>
-        <FlashList
+        <ItemList
           ref={listRef}
           data={people}
           keyExtractor={getPersonId}
           renderItem={renderPerson}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           contentContainerStyle={styles.listContent}
           ListFooterComponent={hasOtherPeople ? countText : emptyState}
         />

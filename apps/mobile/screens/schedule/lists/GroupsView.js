@@ -1,15 +1,15 @@
 import { groupEventIdsByType } from '@callboard/core/schedule';
 import { addDays, getDaysInterval, getDayStart } from '@callboard/core/time';
 import { AppButton, spacing } from '@callboard/ui';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventCard } from '../../../components/EventCard';
+import { ItemList } from '../../../components/ItemList';
 import { useScheduleQuery } from '../../../context/schedule';
 import { useToday } from '../../../lib/useNow';
 import { RadioChips } from '../RadioChips';
 import { GroupHeading } from './GroupHeading';
-import { listStyles, NO_SCROLL_ANCHOR } from '../../../components/agenda/listStyles';
+import { listStyles } from '../../../components/agenda/listStyles';
 import { NoEvents } from './NoEvents';
 import { RECENT_DAY_COUNT } from './useHistoryRange';
 
@@ -107,13 +107,12 @@ export function GroupsView({ personId }) {
           personId={personId}
         />
       ) : (
-        <FlashList
+        <ItemList
           key={`${period} ${personId}`}
           data={rows}
           renderItem={renderRow}
           keyExtractor={getRowKey}
           getItemType={getRowType}
-          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
           contentContainerStyle={listStyles.content}
         />
       )}
