@@ -30,7 +30,7 @@ export function ModalLayer({ label, onDismiss, children }) {
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, { opacity }]}
