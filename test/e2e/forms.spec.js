@@ -37,3 +37,16 @@ test('Forms: a tap outside the Notify prompt keeps its message', async ({ page, 
 
   await expect(getField(page, 'Message')).toHaveValue('Use the side entrance');
 });
+
+test('Forms: a select is changed with the arrow keys', async ({ page, agency }) => {
+  await signIn(page, agency.admin, '/event-form');
+  const statusField = page.getByRole('combobox', { name: 'Status' });
+
+  await statusField.press('Enter');
+  await expect(page.getByRole('option', { name: 'Confirmed' })).toBeFocused();
+  await page.keyboard.press('ArrowUp');
+  await page.keyboard.press('Enter');
+
+  await expect(statusField).toContainText('Draft');
+  await expect(statusField).toBeFocused();
+});

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { DISABLED_OPACITY } from '../theme/scales';
-import { getSpaceKeyProps } from './getSpaceKeyProps';
+import { getKeyboardProps } from './getKeyboardProps';
 
 /** A Pressable that shows its pressed and disabled states. */
 export function Touchable({ role = 'button', disabled, onPress, style, ...pressableProps }) {
@@ -10,7 +10,7 @@ export function Touchable({ role = 'button', disabled, onPress, style, ...pressa
       disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...getSpaceKeyProps({ role, disabled, onPress })}
+      {...getKeyboardProps({ role, disabled, onPress })}
       {...pressableProps}
     />
   );

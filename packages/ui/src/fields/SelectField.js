@@ -8,7 +8,7 @@ import { radii, spacing, TOUCH_TARGET } from '../theme/scales';
 import { createThemedStyles } from '../theme/themeContext';
 import { FieldButton } from './FieldButton';
 import { FieldFrame } from './FieldFrame';
-import { labelEnclosingModal } from './labelEnclosingModal';
+import { useOptionRef } from './useOptionRef';
 
 const NONE_OPTION = { value: null, label: 'None' };
 const MAX_LIST_HEIGHT = 6.5 * TOUCH_TARGET;
@@ -19,13 +19,14 @@ const LIST_ROLE = Platform.select({ web: 'listbox', default: 'list' });
 const SelectionContext = createContext(null);
 
 // Replaces the library's row, which has no role or selected state.
-function OptionCell({ item: option, onLayout }) {
+function OptionCell({ item: option, index, onLayout }) {
   const styles = useStyles();
-  const { label, value, selectOption } = useContext(SelectionContext);
-  const isSelected = option.value === value;
+  const { label, selectedIndex, selectOption } = useContext(SelectionContext);
+  const isSelected = index === selectedIndex;
+  const hasInitialFocus = index === Math.max(selectedIndex, 0);
   return (
     <Touchable
-      ref={(element) => labelEnclosingModal(element, label)}
+      ref={useOptionRef({ listLabel: label, hasInitialFocus })}
       role="option"
       aria-selected={isSelected}
       onLayout={onLayout}
@@ -64,6 +65,7 @@ export function SelectField({
     () => (clearable ? [NONE_OPTION, ...options] : options).map((option) => ({ ...option })),
     [clearable, options],
   );
+  const selectedIndex = items.findIndex((option) => option.value === value);
 
   function openList() {
     // The library opens upwards only within 100 points of the edge, which leaves a sliver of list.
@@ -81,7 +83,7 @@ export function SelectField({
   return (
     <FieldFrame label={label} isFocused={isOpen} disabled={disabled} {...frameProps}>
       <View ref={anchorRef} collapsable={false} style={styles.anchor}>
-        <SelectionContext value={{ label: accessibleName, value, selectOption }}>
+        <SelectionContext value={{ label: accessibleName, selectedIndex, selectOption }}>
           <Dropdown
             ref={dropdownRef}
             mode="auto"

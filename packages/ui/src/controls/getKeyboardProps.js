@@ -1,0 +1,4 @@
+/** iOS and Android themselves move and activate focus from a hardware keyboard. */
+export function getKeyboardProps() {
+  return null;
+}

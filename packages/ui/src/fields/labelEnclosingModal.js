@@ -1,2 +1,0 @@
-/** A native modal needs no accessible name. */
-export function labelEnclosingModal() {}
