@@ -44,7 +44,7 @@ test('Import: a roster and a calendar appear in the Scheduler, and are not added
   await signIn(page, booker, '/import');
 
   await chooseFile(page, 'roster.xlsx', roster);
-  await expect(getButton(page, 'Answer 1 question to import')).toBeDisabled();
+  await expect(getButton(page, 'Answer 1 question first')).toBeDisabled();
   await page.getByRole('radio', { name: 'Inches' }).click();
   await getButton(page, 'Column Write to: Add to notes').click();
   await page.getByRole('radio', { name: 'E-mail' }).click();

@@ -101,3 +101,10 @@ test('the picker adds a typed name and selects the new person', async () => {
 
   expect(await screen.findByRole('checkbox', { name: /Noor Aziz/ })).toBeChecked();
 });
+
+test('a new agency, whose only person is its founder, is offered the import', async () => {
+  await renderApp({ server: createAgencyServer(), path: 'people' });
+
+  expect(await screen.findByText('No one else yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import people' })).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createCustomInputSchema } from '../customFields/index.js';
 import { personSchema } from '../records/index.js';
 import { formatSizeInputs, parseSizeInputs } from '../sizes/index.js';
+import { collapseWhitespace } from '../text/index.js';
 import { addTags } from './tags.js';
 
 const { kind, fullName, phone, email, tags, notes } = personSchema.shape;
@@ -33,7 +34,7 @@ export function getPersonFormValues(person, units) {
 export function createPersonFormSchema({ person, fieldDefs, knownTags }) {
   return z.object({
     kind,
-    fullName: z.string().trim().pipe(fullName),
+    fullName: z.string().transform(collapseWhitespace).pipe(fullName),
     phone: optionalTextSchema.pipe(phone),
     email: optionalTextSchema.pipe(email),
     sizes: sizeInputsSchema,

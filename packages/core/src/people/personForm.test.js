@@ -43,3 +43,7 @@ test('reports every invalid field at its own path', () => {
     ['fullName', 'email', 'sizes.inputs.hips_cm'],
   );
 });
+
+test('collapses repeated spaces inside the name', () => {
+  assert.equal(schema.parse({ ...formValues, fullName: 'Zoë  Ng' }).fullName, 'Zoë Ng');
+});

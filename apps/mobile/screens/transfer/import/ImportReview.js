@@ -24,7 +24,7 @@ function ImportButton({ preview, isCurrent, onPress }) {
   if (newRecords.length === 0) return <AppButton disabled label="Nothing new to import" />;
   if (unansweredCount > 0) {
     return (
-      <AppButton disabled label={`Answer ${formatCount(unansweredCount, 'question')} to import`} />
+      <AppButton disabled label={`Answer ${formatCount(unansweredCount, 'question')} first`} />
     );
   }
   const label = `Import ${formatRecordCount(collection, newRecords.length)}`;
