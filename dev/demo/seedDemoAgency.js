@@ -2,6 +2,7 @@ import { getReplyId } from '@callboard/core/records';
 import { createRandom } from '../seed/random.js';
 import { seedAgency } from '../seed/seedAgency.js';
 import { connectClientSdk } from '../stack/client.js';
+import { waitUntil } from '../stack/waitUntil.js';
 import { createHttpMediaStore } from '../standIns/httpMediaStore.js';
 import { createBookOuts, createFeaturedEvents, generateBackgroundEvents } from './events.js';
 import { createPeople, LOGINS, TALENTS } from './people.js';
@@ -9,6 +10,7 @@ import { uploadPortraits } from './portraits.js';
 import { FIELD_DEFS, TEMPLATES } from './settings.js';
 
 const AGENCY_ID = 'north-studio';
+const TRIGGER_TIMEOUT_MS = 180_000;
 
 async function addRecords(agency, collection, valuesById, metadata) {
   for (const [id, values] of Object.entries(valuesById)) {
@@ -43,6 +45,19 @@ async function sendNotices(addresses, sender, messagesByEventId) {
     await client.callFunction('notifyParticipants', { noticeId: eventId, eventId, message });
   }
   await client.close();
+}
+
+/** Triggers write the copies, and the emulator drops those that are still queued when it stops. */
+async function waitForSharedCopies(agency, { personId }) {
+  const events = await agency.ref
+    .collection('events')
+    .where('participantIds', 'array-contains', personId)
+    .get();
+  const copyQuery = agency.ref.collection('participants').where('personId', '==', personId);
+  await waitUntil(async () => (await copyQuery.get()).size === events.size, {
+    timeoutMs: TRIGGER_TIMEOUT_MS,
+    description: `the shared copies of ${personId}`,
+  });
 }
 
 export async function seedDemoAgency(adminSdk, addresses) {
@@ -85,4 +100,5 @@ export async function seedDemoAgency(adminSdk, addresses) {
     lookbook: 'Spring lookbook is confirmed. Please use the side entrance.',
     beauty: 'You are booked for the beauty campaign. Can you confirm?',
   });
+  await waitForSharedCopies(agency, talent);
 }
