@@ -1,10 +1,14 @@
 import { assertAdapters } from '@callboard/core/services';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppRoot } from './AppRoot';
 import { createAuthClient } from './firebase/createAuthClient';
 import { createFunctionCaller } from './firebase/createFunctionCaller';
 import { createPushSettings } from './firebase/createPushSettings';
 import { createFirebaseTransport } from './firebase/transport';
 import { createApi } from './lib/api/createApi';
+
+// AppFrame hides the splash screen, but its module is not evaluated before the first render.
+preventAutoHideAsync();
 
 /** Returns the root component. `firebase` comes from createFirebase; adapters.js describes the rest. */
 export function createApp({ firebase, push = null, media = null }) {

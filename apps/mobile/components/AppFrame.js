@@ -17,8 +17,6 @@ import {
 } from 'react-native-safe-area-context';
 import { loadPreferences } from '../context/preferences';
 
-SplashScreen.preventAutoHideAsync();
-
 function Canvas({ children }) {
   const styles = useStyles();
   return (
