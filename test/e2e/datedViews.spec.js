@@ -65,6 +65,22 @@ test('Planner: a crowded hour folds into "+N more"', async ({ page, agency }) =>
   await expect(getButton(page.getByRole('dialog'), /Job \d/)).toHaveCount(4);
 });
 
+test('Planner: a page that is rendered ahead takes focus only once it is shown', async ({
+  page,
+  agency,
+}) => {
+  await agency.addEvent({ title: 'Runway', start: parseTime('10:00', '2038-05-06') });
+  await openViewAt(page, agency.admin, 'Planner');
+  const block = page.getByRole('button', { name: /^Runway/, includeHidden: true });
+  await block.focus();
+  await expect(block).not.toBeFocused();
+
+  await getButton(page, 'Next day').click();
+  await block.hover();
+  await block.focus();
+  await expect(block).toBeFocused();
+});
+
 test('Scheduler: options, call times and book-outs show on their rows', async ({
   page,
   agency,

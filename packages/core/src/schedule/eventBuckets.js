@@ -2,6 +2,9 @@ import { DAY_MS, isOnEvent } from '../records/index.js';
 import { hasOverlap } from '../time/index.js';
 import { compareEntries, createEventBooking, createEventEntry } from './entries.js';
 
+// Beyond this many days, one person's events are found without grouping each day by person.
+const MAX_GROUPED_DAY_COUNT = 14;
+
 const getDayNumber = (time) => Math.floor(time / DAY_MS);
 
 /** The events that touch one UTC day. Sorting and grouping by person are deferred until read. */
@@ -36,6 +39,11 @@ class DayBucket {
   getPersonEvents(personId) {
     this.eventsByPerson ??= groupEventsByPerson(this.entries);
     return this.eventsByPerson.get(personId) ?? [];
+  }
+
+  /** Equals `getPersonEvents`, and costs less if only one person is looked up. */
+  filterPersonEvents(personId) {
+    return this.entries.filter(({ event }) => isOnEvent(event, personId)).map(({ event }) => event);
   }
 
   /** An entry is in every bucket that it touches; only the first one within `interval` reports it. */
@@ -96,9 +104,11 @@ export function createEventBuckets(events) {
         .filter(({ dayNumber }) => dayNumber >= firstDay && dayNumber <= lastDay)
         .sort((first, second) => first.dayNumber - second.dayNumber);
     }
-    return Array.from({ length: dayCount }, (_, offset) => buckets.get(firstDay + offset)).filter(
-      Boolean,
-    );
+    const foundBuckets = [];
+    for (let day = firstDay; day <= lastDay; day += 1) {
+      if (buckets.has(day)) foundBuckets.push(buckets.get(day));
+    }
+    return foundBuckets;
   }
 
   function getEntries(interval) {
@@ -107,14 +117,20 @@ export function createEventBuckets(events) {
     );
   }
 
+  /** Runs for each participant of each visible event, so it avoids intermediate arrays. */
   function getBookings(interval, personId) {
-    return getBuckets(interval).flatMap((bucket) =>
-      bucket
-        .getPersonEvents(personId)
-        .map((event) => createEventBooking(event, personId))
-        .filter((booking) => bucket.isFirstBucketOf(booking, interval))
-        .sort(compareEntries),
-    );
+    const bookings = [];
+    const isLongInterval = interval.end - interval.start > MAX_GROUPED_DAY_COUNT * DAY_MS;
+    for (const bucket of getBuckets(interval)) {
+      const personEvents = isLongInterval
+        ? bucket.filterPersonEvents(personId)
+        : bucket.getPersonEvents(personId);
+      for (const event of personEvents) {
+        const booking = createEventBooking(event, personId);
+        if (bucket.isFirstBucketOf(booking, interval)) bookings.push(booking);
+      }
+    }
+    return bookings.sort(compareEntries);
   }
 
   events.forEach((event) => setRecord(event.id, event));

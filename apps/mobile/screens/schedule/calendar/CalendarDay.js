@@ -1,7 +1,6 @@
 import { formatDaySummary } from '@callboard/core/schedule';
 import { formatLongDay } from '@callboard/core/time';
 import { createThemedStyles, spacing, Touchable } from '@callboard/ui';
-import { View } from 'react-native';
 import { DayNumber } from '../dated/DayNumber';
 import { TypeMark } from './TypeMark';
 
@@ -18,14 +17,15 @@ export function CalendarDay({ date, state, marking, onPress }) {
       onPress={() => onPress(date)}
       style={styles.cell}
     >
-      <DayNumber value={date.day} isToday={isToday} isOutsideMonth={state === 'disabled'} />
-      {marking.eventCount > 0 && (
-        <View style={styles.marks}>
-          {marking.marks.slice(0, MAX_MARK_COUNT).map((mark) => (
-            <TypeMark key={mark.typeId} {...mark} />
-          ))}
-        </View>
-      )}
+      <DayNumber
+        value={date.day}
+        isToday={isToday}
+        isOutsideMonth={state === 'disabled'}
+        style={styles.number}
+      />
+      {marking.marks.slice(0, MAX_MARK_COUNT).map(({ typeId, status }) => (
+        <TypeMark key={typeId} typeId={typeId} status={status} />
+      ))}
     </Touchable>
   );
 }
@@ -34,18 +34,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     width: '100%',
     minHeight: 74,
-    alignItems: 'center',
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.surfaceVariant,
-  },
-  marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    paddingTop: spacing.xs,
+    gap: spacing.xxs,
     paddingHorizontal: 3,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.surfaceVariant,
   },
+  // The full width makes the marks wrap below the number, without a container of their own.
+  number: { width: '100%', alignItems: 'center', marginBottom: spacing.xxs },
 }));

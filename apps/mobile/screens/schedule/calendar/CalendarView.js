@@ -1,9 +1,11 @@
 import { addMonths, formatMonth, getMonthGridRange, getMonthStart } from '@callboard/core/time';
 import { FAB_CLEARANCE, Panel, spacing } from '@callboard/ui';
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTimeFormat } from '../../../lib/useTimeFormat';
 import { DateToolbar } from '../dated/DateToolbar';
 import { WeekdayRow } from '../dated/MonthGrid';
+import { PageContext } from '../dated/pageContext';
 import { PageStack } from '../dated/PageStack';
 import { RangeNotice } from '../dated/RangeNotice';
 import { SwipeArea } from '../dated/SwipeArea';
@@ -11,37 +13,35 @@ import { useDayNavigation } from '../dated/useDayNavigation';
 import { CalendarLegend } from './CalendarLegend';
 import { MonthPage } from './MonthPage';
 
-export function CalendarView({ day, personId, onDayChange, onOpenDay }) {
-  const dayNavigation = useDayNavigation(day, addMonths, onDayChange);
+const CalendarLayout = memo(function CalendarLayout({ personId, dayNavigation, onOpenDay }) {
   const { firstWeekday } = useTimeFormat();
-  const month = getMonthStart(day);
-
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Panel padded={false} style={styles.panel}>
-        <DateToolbar
-          title={formatMonth(month)}
-          pageName="month"
-          day={day}
-          dayNavigation={dayNavigation}
-        />
-        <RangeNotice {...getMonthGridRange(month, firstWeekday)} />
+        <DateToolbar formatTitle={formatMonth} pageName="month" dayNavigation={dayNavigation} />
+        <RangeNotice getRange={(month) => getMonthGridRange(month, firstWeekday)} />
         <WeekdayRow />
-        <SwipeArea dayNavigation={dayNavigation}>
+        <SwipeArea dayNavigation={dayNavigation} style={styles.pages}>
           <PageStack
             key={personId}
-            page={month}
-            previousPage={addMonths(month, -1)}
-            nextPage={addMonths(month, 1)}
-            renderPage={(page) => (
-              <MonthPage month={page} personId={personId} onSelect={onOpenDay} />
+            shiftPage={addMonths}
+            renderPage={(month) => (
+              <MonthPage month={month} personId={personId} onSelect={onOpenDay} />
             )}
-            style={styles.pages}
           />
         </SwipeArea>
       </Panel>
       <CalendarLegend />
     </ScrollView>
+  );
+});
+
+export function CalendarView({ day, personId, onDayChange, onOpenDay }) {
+  const dayNavigation = useDayNavigation(day, addMonths, onDayChange);
+  return (
+    <PageContext value={getMonthStart(day)}>
+      <CalendarLayout personId={personId} dayNavigation={dayNavigation} onOpenDay={onOpenDay} />
+    </PageContext>
   );
 }
 

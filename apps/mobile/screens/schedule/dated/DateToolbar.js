@@ -1,12 +1,13 @@
 import { AppText, Icon, IconAction, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../lib/useNow';
 import { JumpToDateDialog } from './JumpToDateDialog';
+import { usePage } from './pageContext';
 
-const StepButton = memo(IconAction);
+const MENU_ICON = <Icon name="menu-down" size={18} color="textSecondary" />;
 
-const TodayButton = memo(function TodayButton({ onSelect }) {
+function TodayButton({ onSelect }) {
   const today = useToday();
   return (
     <Touchable onPress={() => onSelect(today)} style={styles.todayButton}>
@@ -15,41 +16,44 @@ const TodayButton = memo(function TodayButton({ onSelect }) {
       </AppText>
     </Touchable>
   );
-});
+}
 
-/** `pageName` completes the labels "Previous ..." and "Next ...". */
-export function DateToolbar({ title, pageName, day, dayNavigation, children }) {
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const { showDay, showPrevious, showNext } = dayNavigation;
+function TitleButton({ formatTitle, onPress }) {
+  const title = formatTitle(usePage());
+  return (
+    <Touchable aria-label={`${title}, jump to date`} onPress={onPress} style={styles.titleButton}>
+      <AppText accessibilityLiveRegion="polite" variant="bodyStrong" style={styles.title}>
+        {title}
+      </AppText>
+      {MENU_ICON}
+    </Touchable>
+  );
+}
+
+/** `pageName` completes the labels "Previous ..." and "Next ...". `formatTitle` receives the page. */
+export function DateToolbar({ formatTitle, pageName, dayNavigation, children }) {
+  const [pickerDay, setPickerDay] = useState(null);
+  const { getDay, showDay, showPrevious, showNext } = dayNavigation;
 
   function selectDay(selectedDay) {
-    setIsPickerVisible(false);
+    setPickerDay(null);
     showDay(selectedDay);
   }
 
   return (
     <View style={styles.toolbar}>
       <View style={styles.pager}>
-        <StepButton icon="chevron-left" label={`Previous ${pageName}`} onPress={showPrevious} />
-        <Touchable
-          aria-label={`${title}, jump to date`}
-          onPress={() => setIsPickerVisible(true)}
-          style={styles.titleButton}
-        >
-          <AppText aria-live="polite" variant="bodyStrong" style={styles.title}>
-            {title}
-          </AppText>
-          <Icon name="menu-down" size={18} color="textSecondary" />
-        </Touchable>
-        <StepButton icon="chevron-right" label={`Next ${pageName}`} onPress={showNext} />
+        <IconAction icon="chevron-left" label={`Previous ${pageName}`} onPress={showPrevious} />
+        <TitleButton formatTitle={formatTitle} onPress={() => setPickerDay(getDay())} />
+        <IconAction icon="chevron-right" label={`Next ${pageName}`} onPress={showNext} />
       </View>
       {children}
       <TodayButton onSelect={showDay} />
-      {isPickerVisible && (
+      {pickerDay && (
         <JumpToDateDialog
-          day={day}
+          day={pickerDay}
           onSelect={selectDay}
-          onDismiss={() => setIsPickerVisible(false)}
+          onDismiss={() => setPickerDay(null)}
         />
       )}
     </View>
@@ -73,6 +77,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
   },
-  title: { flexShrink: 1, textAlign: 'center' },
-  todayButton: { justifyContent: 'center', minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md },
+  // The title can extend over the padding of the arrow beside it before it wraps.
+  title: { flexShrink: 1, marginLeft: -spacing.sm, textAlign: 'center' },
+  todayButton: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+  },
 });

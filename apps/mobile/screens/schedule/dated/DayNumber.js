@@ -4,18 +4,28 @@ import { MAX_GRID_FONT_SCALE } from './gridFontScale';
 
 const DISC_SIZE = 36;
 
-export function DayNumber({ value, isToday, isSelected, isOutsideMonth }) {
+export function DayNumber({ value, isToday, isSelected, isOutsideMonth, style }) {
   const styles = useStyles();
+  const hasDisc = isToday || isSelected;
   const number = (
     <Text
       maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-      style={[styles.number, isOutsideMonth && styles.outsideNumber, isToday && styles.todayNumber]}
+      style={[
+        styles.number,
+        isOutsideMonth && styles.outsideNumber,
+        isToday && styles.todayNumber,
+        !hasDisc && style,
+      ]}
     >
       {value}
     </Text>
   );
-  if (!isToday && !isSelected) return number;
-  return <View style={[styles.disc, isToday && styles.todayDisc]}>{number}</View>;
+  if (!hasDisc) return number;
+  return (
+    <View style={style}>
+      <View style={[styles.disc, isToday && styles.todayDisc]}>{number}</View>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -31,6 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: 16,
     lineHeight: 20,
     paddingVertical: spacing.sm,
+    textAlign: 'center',
     color: colors.text,
   },
   outsideNumber: { fontFamily: fonts.regular, fontSize: 14, color: colors.textSecondary },

@@ -1,5 +1,5 @@
 import { createThemedStyles, radii, Touchable, typography } from '@callboard/ui';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 
 /** Stands for `entries` that have no room, and lists them under `title` when pressed. */
 export function OverflowBlock({ title, entries, isNarrow, actions, style }) {
@@ -11,17 +11,17 @@ export function OverflowBlock({ title, entries, isNarrow, actions, style }) {
       onPress={() => actions.showEntries(title, entries)}
       style={style}
     >
-      <View style={styles.block}>
-        <Text style={styles.label}>{isNarrow ? `+${entries.length}` : label}</Text>
-      </View>
+      <Text style={styles.block}>{isNarrow ? `+${entries.length}` : label}</Text>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   block: {
+    ...typography.smallStrong,
     flexGrow: 1,
-    alignItems: 'center',
+    textAlign: 'center',
+    color: colors.primary,
     paddingVertical: 9,
     paddingHorizontal: 6,
     borderWidth: 1,
@@ -29,5 +29,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.sm,
     backgroundColor: colors.background,
   },
-  label: { ...typography.smallStrong, color: colors.primary },
 }));

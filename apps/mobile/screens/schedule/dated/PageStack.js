@@ -1,60 +1,76 @@
-import { startTransition, useEffect, useState } from 'react';
+import { assignViewSlots } from '@callboard/core/schedule';
+import { memo, startTransition, useDeferredValue, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { usePage } from './pageContext';
 
 const PRERENDER_DELAY_MS = 100;
 
-/** Keeps each of `pages` that is already mounted in its slot, and gives the others the free slots. */
-function assignSlots(slots, pages) {
-  const unassignedPages = pages.filter((page) => !slots.includes(page));
-  return pages.map((_, slot) =>
-    pages.includes(slots[slot]) ? slots[slot] : unassignedPages.shift(),
+const PageSlot = memo(function PageSlot({ page, isVisible, isInert, renderPage, style }) {
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isVisible}
+      inert={isInert}
+      style={[styles.page, style, !isVisible && styles.hiddenPage]}
+    >
+      {renderPage(page)}
+    </View>
   );
-}
+});
 
-function withPage(slots, page) {
-  return slots.includes(page) ? slots : [page, ...slots.slice(1)];
+/** A page that has no slot replaces the visible page, and reuses its views. */
+function showPage({ slots, visiblePage }, page) {
+  return {
+    visiblePage: page,
+    slots: slots.includes(page) ? slots : slots.map((key) => (key === visiblePage ? page : key)),
+  };
 }
 
 /**
- * Shows `page`, and after a pause renders `previousPage` and `nextPage` hidden, so that turning to
- * one only changes its visibility. Pages are strings; the three slots are recycled between them.
+ * Shows the page of PageContext, and after a pause renders its two neighbours hidden, so that turning
+ * to one only changes an opacity. `shiftPage(page, step)` must be stable.
  */
-export function PageStack({ page, previousPage, nextPage, renderPage, style, pageStyle }) {
-  const [slots, setSlots] = useState([page]);
+export function PageStack({ shiftPage, renderPage, pageStyle }) {
+  const page = usePage();
+  const [stack, setStack] = useState({ slots: [page], visiblePage: page });
+  if (stack.visiblePage !== page) setStack(showPage(stack, page));
+  // In a browser, `inert` blocks focus and clicks. Changing it restyles a whole page, so it is deferred.
+  const interactiveSlot = useDeferredValue(stack.slots.indexOf(stack.visiblePage));
 
   useEffect(() => {
-    const pages = [page, nextPage, previousPage];
-    const prerenderPages = () => setSlots((current) => assignSlots(withPage(current, page), pages));
+    function prerenderPages() {
+      const pages = [page, shiftPage(page, 1), shiftPage(page, -1)];
+      setStack((current) =>
+        current.visiblePage === page
+          ? { ...current, slots: assignViewSlots(current.slots, pages) }
+          : current,
+      );
+    }
     const timer = setTimeout(() => startTransition(prerenderPages), PRERENDER_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [page, previousPage, nextPage]);
+  }, [page, shiftPage]);
 
-  return (
-    <View style={style}>
-      {withPage(slots, page).map((slotPage, slot) => (
-        <View
-          key={slot}
-          collapsable={false}
-          aria-hidden={slotPage !== page}
-          style={[pageStyle, slotPage !== page && styles.hiddenPage]}
-        >
-          {renderPage(slotPage)}
-        </View>
-      ))}
-    </View>
-  );
+  return stack.slots.map((slotPage, slot) => (
+    <PageSlot
+      key={slot}
+      page={slotPage}
+      isVisible={slotPage === page}
+      isInert={slot !== interactiveSlot}
+      renderPage={renderPage}
+      style={pageStyle}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({
+  // Without this hint, a browser does not paint a transparent page ahead.
+  page: Platform.select({ web: { willChange: 'opacity' }, default: {} }),
   hiddenPage: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
-    // In a browser, `visibility` also takes the page's controls out of the tab order.
-    ...Platform.select({
-      web: { visibility: 'hidden' },
-      default: { opacity: 0, pointerEvents: 'none' },
-    }),
+    opacity: 0,
+    ...Platform.select({ native: { pointerEvents: 'none' } }),
   },
 });

@@ -8,6 +8,7 @@ import { PlannerView } from '../planner/PlannerView';
 import { SchedulerView } from '../scheduler/SchedulerView';
 import { ScopeNotice } from '../ScopeNotice';
 import { useScheduleActions } from '../useScheduleActions';
+import { useLibraryPreload } from './useLibraryPreload';
 
 export const VIEW_TABS = [
   { value: 'upcoming', label: 'Upcoming', Component: UpcomingView },
@@ -19,6 +20,7 @@ export const VIEW_TABS = [
 
 /** Owns the date that the views share, so that a page turn does not re-render Home's header. */
 export function HomeViews({ view, personId, onViewChange }) {
+  useLibraryPreload();
   const { createEvent } = useScheduleActions();
   const today = useToday();
   // Null stands for today, and so follows it past midnight.

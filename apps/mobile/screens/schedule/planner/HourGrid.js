@@ -8,33 +8,34 @@ import { DEFAULT_START_HOUR } from '../useScheduleActions';
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const EVEN_HOURS = HOURS.filter((hour) => hour % 2 === 0);
 
-/** To keep the view count low, each band draws two hour lines. */
+/** To keep the view count low, one Text holds all labels and each band draws two hour lines. */
 export const HourGrid = memo(function HourGrid({ personId, metrics, actions }) {
   const styles = useStyles();
   const { formatHour } = useTimeFormat();
   const { hourHeight, gutterWidth, fontScale } = metrics;
-  const bandStyle = [
-    styles.band,
-    { height: hourHeight + 1, marginBottom: hourHeight - 1, marginLeft: gutterWidth },
-  ];
-  const labelStyle = [styles.label, { height: hourHeight }];
-  const labelsFrame = {
-    top: (-typography.small.lineHeight * fontScale) / 2,
+  const labelsStyle = {
+    top: -hourHeight / 2,
     width: gutterWidth - spacing.sm,
+    fontSize: typography.small.fontSize * fontScale,
+    lineHeight: hourHeight,
+  };
+  const bandsStyle = {
+    height: HOURS.length * hourHeight,
+    marginLeft: gutterWidth,
+    paddingBottom: hourHeight - 1,
+    gap: hourHeight - 1,
   };
 
   return (
     <>
-      <View aria-hidden style={[styles.labels, labelsFrame]}>
-        {HOURS.map((hour) => (
-          <Text key={hour} style={labelStyle}>
-            {formatHour(hour)}
-          </Text>
+      <Text aria-hidden allowFontScaling={false} style={[styles.labels, labelsStyle]}>
+        {HOURS.map(formatHour).join('\n')}
+      </Text>
+      <View style={bandsStyle}>
+        {EVEN_HOURS.map((hour) => (
+          <View key={hour} style={styles.band} />
         ))}
       </View>
-      {EVEN_HOURS.map((hour) => (
-        <View key={hour} style={bandStyle} />
-      ))}
       {actions.createEvent && (
         <SlotSurface
           isVertical
@@ -51,7 +52,11 @@ export const HourGrid = memo(function HourGrid({ personId, metrics, actions }) {
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  band: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.line },
-  labels: { position: 'absolute' },
-  label: { ...typography.small, textAlign: 'right', color: colors.textSecondary },
+  band: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.line },
+  labels: {
+    ...typography.small,
+    position: 'absolute',
+    textAlign: 'right',
+    color: colors.textSecondary,
+  },
 }));

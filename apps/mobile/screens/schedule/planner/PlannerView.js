@@ -1,9 +1,10 @@
 import { getPlannerStartHour } from '@callboard/core/schedule';
 import { addDays, formatDay } from '@callboard/core/time';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useScheduleIndex } from '../../../context/schedule';
 import { DateToolbar } from '../dated/DateToolbar';
+import { PageContext } from '../dated/pageContext';
 import { PageStack } from '../dated/PageStack';
 import { RangeNotice } from '../dated/RangeNotice';
 import { useBlockActions } from '../dated/useBlockActions';
@@ -14,38 +15,48 @@ import { Timeline } from './Timeline';
 import { usePlannerMetrics } from './usePlannerMetrics';
 import { WeekStrip } from './WeekStrip';
 
-export function PlannerView({ day, personId, onDayChange }) {
-  const dayNavigation = useDayNavigation(day, addDays, onDayChange);
+const getPageRange = (firstDay) => ({ firstDay, dayCount: 1 });
+
+const PlannerLayout = memo(function PlannerLayout({ personId, dayNavigation }) {
   const { actions, entrySheet } = useBlockActions(dayNavigation);
   const metrics = usePlannerMetrics();
   const index = useScheduleIndex();
   const [initialHour] = useState(() =>
-    getPlannerStartHour(index, { dayKey: day, personId, now: Date.now() }),
+    getPlannerStartHour(index, { dayKey: dayNavigation.getDay(), personId, now: Date.now() }),
   );
-  const pages = { page: day, previousPage: addDays(day, -1), nextPage: addDays(day, 1) };
   const sharedProps = { personId, metrics, actions };
 
   return (
     <>
-      <DateToolbar title={formatDay(day)} pageName="day" day={day} dayNavigation={dayNavigation} />
-      <WeekStrip day={day} onSelect={onDayChange} />
-      <RangeNotice firstDay={day} dayCount={1} />
-      <PageStack
-        key={personId}
-        {...pages}
-        renderPage={(dayKey) => <AllDayRow dayKey={dayKey} {...sharedProps} />}
-      />
+      <DateToolbar formatTitle={formatDay} pageName="day" dayNavigation={dayNavigation} />
+      <WeekStrip onSelect={dayNavigation.showDay} />
+      <RangeNotice getRange={getPageRange} />
+      <View>
+        <PageStack
+          key={personId}
+          shiftPage={addDays}
+          renderPage={(dayKey) => <AllDayRow dayKey={dayKey} {...sharedProps} />}
+        />
+      </View>
       <Timeline initialHour={initialHour} dayNavigation={dayNavigation} {...sharedProps}>
         <PageStack
           key={personId}
-          {...pages}
+          shiftPage={addDays}
           renderPage={(dayKey) => <DayBlocks dayKey={dayKey} {...sharedProps} />}
-          style={styles.blocks}
           pageStyle={styles.blocks}
         />
       </Timeline>
       {entrySheet}
     </>
+  );
+});
+
+export function PlannerView({ day, personId, onDayChange }) {
+  const dayNavigation = useDayNavigation(day, addDays, onDayChange);
+  return (
+    <PageContext value={day}>
+      <PlannerLayout personId={personId} dayNavigation={dayNavigation} />
+    </PageContext>
   );
 }
 

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { useToday } from '../../../lib/useNow';
 import { useTimeFormat } from '../../../lib/useTimeFormat';
 import { MAX_GRID_FONT_SCALE } from '../dated/gridFontScale';
+import { usePage } from '../dated/pageContext';
 
 const WeekDay = memo(function WeekDay({ dayKey, isSelected, isToday, onSelect }) {
   const styles = useStyles();
@@ -37,21 +38,26 @@ const WeekDay = memo(function WeekDay({ dayKey, isSelected, isToday, onSelect })
   );
 });
 
-export function WeekStrip({ day, onSelect }) {
-  const styles = useStyles();
+function WeekDays({ onSelect }) {
+  const day = usePage();
   const today = useToday();
   const { firstWeekday } = useTimeFormat();
+  return listDays(getWeekStart(day, firstWeekday), 7).map((dayKey, position) => (
+    <WeekDay
+      key={position}
+      dayKey={dayKey}
+      isSelected={dayKey === day}
+      isToday={dayKey === today}
+      onSelect={onSelect}
+    />
+  ));
+}
+
+export function WeekStrip({ onSelect }) {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Day" style={styles.strip}>
-      {listDays(getWeekStart(day, firstWeekday), 7).map((dayKey, position) => (
-        <WeekDay
-          key={position}
-          dayKey={dayKey}
-          isSelected={dayKey === day}
-          isToday={dayKey === today}
-          onSelect={onSelect}
-        />
-      ))}
+      <WeekDays onSelect={onSelect} />
     </View>
   );
 }

@@ -17,31 +17,53 @@ function getBlockColors({ tint, status, rankLabel }, colors) {
   return { color: tint.text, backgroundColor: tint.background };
 }
 
-function BookingBlock({ entry, frame, isNarrow, actions }) {
-  const { colors } = useAppTheme();
-  const appearance = useEntryAppearance(entry);
-  const { title, status, statusIcon, rankLabel, firstDay, accessibleName } = appearance;
-  const { color, ...colorStyle } = getBlockColors(appearance, colors);
+function BookOutLabel({ appearance: { tint } }) {
+  return (
+    <View style={[styles.block, { backgroundColor: tint.background }]}>
+      <Hatching />
+      <AppText variant="smallStrong" color={tint.text} numberOfLines={1}>
+        Unavailable
+      </AppText>
+    </View>
+  );
+}
+
+/** The Text also draws the block, which saves a view per booking. */
+function EventLabel({ appearance, isNarrow }) {
+  const { title, status, statusIcon, rankLabel } = appearance;
+  const colorStyle = getBlockColors(appearance, useAppTheme().colors);
   const shownTitle = isNarrow ? splitWords(title)[0] : title;
   const label = rankLabel ? `${rankLabel} · ${shownTitle}` : shownTitle;
   return (
+    <AppText
+      variant="smallStrong"
+      numberOfLines={1}
+      style={[
+        styles.block,
+        rankLabel && styles.option,
+        status === 'cancelled' && styles.cancelled,
+        colorStyle,
+      ]}
+    >
+      {statusIcon && <Icon name={statusIcon} size={12} color={colorStyle.color} />}
+      {label}
+    </AppText>
+  );
+}
+
+function BookingBlock({ entry, frame, isNarrow, actions }) {
+  const appearance = useEntryAppearance(entry);
+  return (
     <Touchable
-      aria-label={`${accessibleName}, ${formatDay(firstDay)}`}
+      aria-label={`${appearance.accessibleName}, ${formatDay(appearance.firstDay)}`}
       onPress={() => actions.openEntry(entry)}
       style={frame}
     >
-      <View style={[styles.block, rankLabel && styles.option, colorStyle]}>
-        {entry.bookOut && <Hatching />}
-        {statusIcon && <Icon name={statusIcon} size={12} color={color} />}
-        <AppText
-          variant="smallStrong"
-          color={color}
-          numberOfLines={1}
-          style={[styles.label, status === 'cancelled' && styles.cancelledLabel]}
-        >
-          {entry.bookOut ? 'Unavailable' : label}
-        </AppText>
-      </View>
+      {entry.bookOut ? (
+        <BookOutLabel appearance={appearance} />
+      ) : (
+        <EventLabel appearance={appearance} isNarrow={isNarrow} />
+      )}
     </Touchable>
   );
 }
@@ -71,16 +93,18 @@ export function SchedulerBlock({ block, personName, metrics, actions }) {
 
 const styles = StyleSheet.create({
   // The block is drawn smaller than its touch target.
-  target: { position: 'absolute', paddingVertical: spacing.xs, paddingLeft: spacing.xxs },
+  target: {
+    position: 'absolute',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.xxs,
+  },
   block: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     overflow: 'hidden',
+    paddingVertical: 10,
     paddingLeft: spacing.xs,
     borderRadius: radii.sm,
   },
-  option: { borderWidth: 1.5, borderStyle: 'dashed' },
-  label: { flex: 1 },
-  cancelledLabel: { textDecorationLine: 'line-through' },
+  option: { paddingVertical: 8.5, borderWidth: 1.5, borderStyle: 'dashed' },
+  cancelled: { textDecorationLine: 'line-through' },
 });

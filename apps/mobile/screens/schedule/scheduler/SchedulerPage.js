@@ -1,29 +1,20 @@
-import {
-  filterBookedPersonIds,
-  getRowIndexAt,
-  getRowOffsets,
-  getSchedulerBlocks,
-} from '@callboard/core/schedule';
+import { filterBookedPersonIds, getRowOffsets, getSchedulerBlocks } from '@callboard/core/schedule';
 import { getDaysInterval } from '@callboard/core/time';
 import { createThemedStyles, EmptyState, FAB_CLEARANCE } from '@callboard/ui';
-import { memo, useMemo } from 'react';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { memo, useEffect, useMemo } from 'react';
+import { ScrollView } from 'react-native';
 import { useScheduleQuery } from '../../../context/schedule';
 import { SchedulerHeader } from './SchedulerHeader';
 import { SchedulerRow } from './SchedulerRow';
-import { useScrollSync } from './scrollSync';
+import { useRowWindow } from './useRowWindow';
 
-// The header, tabs and toolbar take at least this much of the window.
-const MIN_CHROME_HEIGHT = 200;
-
-const getRowKey = (personId) => personId;
-
-/** Row heights are known before rendering, so a FlatList draws a page in one pass without measuring. */
+/**
+ * Row heights are known before rendering, so the rows are windowed without a list component, which
+ * would re-render every cell on a page turn.
+ */
 export const SchedulerPage = memo(function SchedulerPage(props) {
-  const { firstDay, personIds, rowLimit, isBookedOnly, onBookedOnlyChange, metrics, actions } =
-    props;
+  const { firstDay, personIds, rowLimit, onEndReached, isBookedOnly, metrics, actions } = props;
   const styles = useStyles();
-  const windowHeight = useWindowDimensions().height;
   const span = useMemo(
     () => ({ firstDay, ...getDaysInterval(firstDay, metrics.dayCount) }),
     [firstDay, metrics],
@@ -38,8 +29,29 @@ export const SchedulerPage = memo(function SchedulerPage(props) {
     [rowIds, firstDay, metrics],
   );
   const offsets = useMemo(() => getRowOffsets(blocksByRow, metrics), [blocksByRow, metrics]);
-  const scrollProps = useScrollSync({ ...props, offsets });
-  const getRowHeight = (index) => offsets[index + 1] - offsets[index];
+  const { startIndex, endIndex, scrollProps } = useRowWindow({ ...props, offsets });
+  const isEmpty = rowIds.length === 0;
+  const isAtRowLimit = rowIds.length === rowLimit && endIndex >= rowLimit;
+
+  useEffect(() => {
+    if (isAtRowLimit) onEndReached();
+  }, [isAtRowLimit, onEndReached]);
+
+  function renderRow(personId, position) {
+    const rowIndex = startIndex + position;
+    const blocks = blocksByRow[rowIndex];
+    return (
+      <SchedulerRow
+        key={personId}
+        personId={personId}
+        blocks={blocks}
+        height={offsets[rowIndex + 1] - offsets[rowIndex]}
+        conflictSpan={blocks.length > 1 ? span : null}
+        metrics={metrics}
+        actions={actions}
+      />
+    );
+  }
 
   return (
     <>
@@ -47,33 +59,19 @@ export const SchedulerPage = memo(function SchedulerPage(props) {
         firstDay={firstDay}
         metrics={metrics}
         isBookedOnly={isBookedOnly}
-        onBookedOnlyChange={onBookedOnlyChange}
+        onBookedOnlyChange={props.onBookedOnlyChange}
       />
-      <FlatList
+      <ScrollView
         {...scrollProps}
-        role={rowIds.length > 0 ? 'list' : undefined}
-        data={rowIds}
-        keyExtractor={getRowKey}
-        getItemLayout={(_, index) => ({
-          index,
-          offset: offsets[index],
-          length: getRowHeight(index),
-        })}
-        renderItem={({ item: personId, index }) => (
-          <SchedulerRow
-            personId={personId}
-            blocks={blocksByRow[index]}
-            height={getRowHeight(index)}
-            span={span}
-            metrics={metrics}
-            actions={actions}
-          />
-        )}
-        initialNumToRender={getRowIndexAt(offsets, windowHeight - MIN_CHROME_HEIGHT) + 1}
-        windowSize={3}
-        onEndReached={rowIds.length === rowLimit ? props.onEndReached : undefined}
-        onEndReachedThreshold={1}
-        ListEmptyComponent={
+        role={isEmpty ? undefined : 'list'}
+        contentContainerStyle={
+          isEmpty
+            ? styles.emptyContent
+            : { height: offsets.at(-1) + FAB_CLEARANCE, paddingTop: offsets[startIndex] }
+        }
+      >
+        {rowIds.slice(startIndex, endIndex).map(renderRow)}
+        {isEmpty && (
           <EmptyState
             icon="account-clock-outline"
             title={isBookedOnly ? 'No one is booked' : 'No people yet'}
@@ -84,15 +82,13 @@ export const SchedulerPage = memo(function SchedulerPage(props) {
             }
             style={styles.emptyState}
           />
-        }
-        contentContainerStyle={rowIds.length > 0 ? styles.content : styles.emptyContent}
-      />
+        )}
+      </ScrollView>
     </>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { paddingBottom: FAB_CLEARANCE },
   emptyContent: { flexGrow: 1 },
   emptyState: { backgroundColor: colors.surface },
 }));

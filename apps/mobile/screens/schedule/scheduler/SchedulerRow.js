@@ -8,16 +8,19 @@ import { FreeCells } from './FreeCells';
 import { PersonCell } from './PersonCell';
 import { SchedulerBlock } from './SchedulerBlock';
 
-/** Compares props by value, because every layout of a page creates new `blocks`. */
+/**
+ * Compares props by value, because every layout of a page creates new `blocks`. `conflictSpan` is null
+ * where no conflict is possible, so a row that stays empty does not re-render on a page turn.
+ */
 export const SchedulerRow = memo(function SchedulerRow(props) {
-  const { personId, blocks, height, span, metrics, actions } = props;
+  const { personId, blocks, height, conflictSpan, metrics, actions } = props;
   const styles = useStyles();
   const personName = usePersonName(personId);
   const cellProps = { personId, personName, metrics, actions };
   return (
     <View role="listitem" style={[styles.row, { height }]}>
       <PersonCell {...cellProps} />
-      {blocks.length > 1 && <ConflictBadge span={span} {...cellProps} />}
+      {conflictSpan && <ConflictBadge span={conflictSpan} {...cellProps} />}
       {actions.createEvent && <FreeCells {...cellProps} />}
       {blocks.map((block, position) => (
         // Positional keys let a recycled page reuse its views.

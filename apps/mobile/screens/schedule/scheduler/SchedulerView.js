@@ -1,10 +1,11 @@
 import { addDays, formatDayRange } from '@callboard/core/time';
 import { createThemedStyles } from '@callboard/ui';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import { usePageLimit } from '../../../components/agenda/usePageLimit';
 import { usePreference } from '../../../context/preferences';
 import { DateToolbar } from '../dated/DateToolbar';
+import { PageContext } from '../dated/pageContext';
 import { PageStack } from '../dated/PageStack';
 import { RangeNotice } from '../dated/RangeNotice';
 import { useBlockActions } from '../dated/useBlockActions';
@@ -12,18 +13,16 @@ import { useDayNavigation } from '../dated/useDayNavigation';
 import { RadioChips } from '../RadioChips';
 import { ColumnLines } from './ColumnLines';
 import { SchedulerPage } from './SchedulerPage';
-import { useTopRowIndex } from './scrollSync';
 import { useRowPersonIds } from './useRowPersonIds';
 import { useSchedulerMetrics } from './useSchedulerMetrics';
+import { useTopRowIndex } from './useTopRowIndex';
 
 const SPAN_OPTIONS = [3, 7].map((value) => ({ value, label: `${value} days` }));
 
-export function SchedulerView({ day, personId, onDayChange }) {
+const SchedulerLayout = memo(function SchedulerLayout(props) {
+  const { personId, dayCount, onDayCountChange, shiftSpan, dayNavigation } = props;
   const styles = useStyles();
-  const [dayCount, setDayCount] = usePreference('schedulerDayCount', 3);
   const [isBookedOnly, setIsBookedOnly] = usePreference('schedulerBookedOnly', false);
-  const shiftSpan = useCallback((dayKey, step) => addDays(dayKey, step * dayCount), [dayCount]);
-  const dayNavigation = useDayNavigation(day, shiftSpan, onDayChange);
   const { actions, entrySheet } = useBlockActions(dayNavigation);
   const metrics = useSchedulerMetrics(dayCount);
   const personIds = useRowPersonIds(personId);
@@ -49,28 +48,46 @@ export function SchedulerView({ day, personId, onDayChange }) {
   return (
     <>
       <DateToolbar
-        title={formatDayRange(day, addDays(day, dayCount - 1))}
+        formatTitle={(firstDay) => formatDayRange(firstDay, addDays(firstDay, dayCount - 1))}
         pageName={`${dayCount} days`}
-        day={day}
         dayNavigation={dayNavigation}
       >
-        <RadioChips label="Span" options={SPAN_OPTIONS} value={dayCount} onChange={setDayCount} />
+        <RadioChips
+          label="Span"
+          options={SPAN_OPTIONS}
+          value={dayCount}
+          onChange={onDayCountChange}
+        />
       </DateToolbar>
-      <RangeNotice firstDay={day} dayCount={dayCount} />
+      <RangeNotice getRange={(firstDay) => ({ firstDay, dayCount })} />
       <View style={styles.grid}>
         <ColumnLines metrics={metrics} />
         <PageStack
-          page={day}
-          previousPage={shiftSpan(day, -1)}
-          nextPage={shiftSpan(day, 1)}
           key={`${filterKey} ${dayCount}`}
+          shiftPage={shiftSpan}
           renderPage={renderPage}
-          style={styles.fill}
           pageStyle={styles.fill}
         />
       </View>
       {entrySheet}
     </>
+  );
+});
+
+export function SchedulerView({ day, personId, onDayChange }) {
+  const [dayCount, setDayCount] = usePreference('schedulerDayCount', 3);
+  const shiftSpan = useCallback((dayKey, step) => addDays(dayKey, step * dayCount), [dayCount]);
+  const dayNavigation = useDayNavigation(day, shiftSpan, onDayChange);
+  return (
+    <PageContext value={day}>
+      <SchedulerLayout
+        personId={personId}
+        dayCount={dayCount}
+        onDayCountChange={setDayCount}
+        shiftSpan={shiftSpan}
+        dayNavigation={dayNavigation}
+      />
+    </PageContext>
   );
 }
 
