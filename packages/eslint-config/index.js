@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const js = require('@eslint/js');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -23,6 +25,22 @@ const DOMAIN = {
   message: 'ui must not depend on agency logic.',
 };
 
+const MOBILE_DIRECTORY = path.join(__dirname, '../../apps/mobile');
+/** Each layer may import only from the layers after it. */
+const MOBILE_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'lib'];
+
+const LAYER_ZONES = MOBILE_LAYERS.slice(1).map((layer, index) => ({
+  target: layer,
+  from: MOBILE_LAYERS.slice(0, index + 1),
+  message: `Imports run one way: ${MOBILE_LAYERS.join(', ')}.`,
+}));
+const SCREEN_AREA_ZONES = readdirSync(path.join(MOBILE_DIRECTORY, 'screens')).map((area) => ({
+  target: `screens/${area}`,
+  from: 'screens',
+  except: [area],
+  message: 'A part that two screen areas use belongs in components/ or hooks/.',
+}));
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -46,16 +64,33 @@ module.exports = [
     },
   },
   {
-    files: ['apps/backend/**', 'dev/**', 'test/**', 'bench/**', '**/*.test.js', '**/*.config.js'],
+    files: [
+      'apps/backend/**',
+      'packages/eslint-config/**',
+      'dev/**',
+      'test/**',
+      'bench/**',
+      '**/*.test.js',
+      '**/*.config.js',
+    ],
     languageOptions: { globals: globals.node },
   },
   {
     files: ['{apps/mobile,packages/ui,dev/mobile}/**/*.test.js', 'test/native/**'],
     languageOptions: { globals: globals.jest },
   },
+  {
+    files: ['apps/mobile/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: MOBILE_DIRECTORY, zones: [...LAYER_ZONES, ...SCREEN_AREA_ZONES] },
+      ],
+    },
+  },
   restrictImports(['apps/**'], [TOOLING]),
   restrictImports(
-    ['apps/mobile/{screens,components,navigation,context,lib}/**'],
+    ['apps/mobile/{screens,components,navigation,hooks,context,lib}/**'],
     [TOOLING, FIREBASE],
   ),
   restrictImports(['packages/{core,sync}/**'], [TOOLING, APPS, FIREBASE, REACT]),

@@ -1,7 +1,7 @@
 import { passwordFormSchema } from '@callboard/core/accounts';
 import { AppDialog, Callout } from '@callboard/ui';
 import { useAuth } from '../context/auth';
-import { useServerForm } from '../lib/useServerForm';
+import { useServerForm } from '../hooks/useServerForm';
 import { PasswordField } from './CredentialFields';
 
 /** The last step of leaving: asks for the password, then deletes the account. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useOpenDetailParams } from '../navigation/openDetailContext';
+import { useOpenDetailParams } from '../context/openDetail';
 import { EventCardView } from './eventCardParts/EventCardView';
 
 /**

@@ -2,8 +2,8 @@ import { AppButton, EmptyState, SubmitContext } from '@callboard/ui';
 import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { useTask } from '../lib/useTask';
-import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useTask } from '../hooks/useTask';
 import { Screen } from './Screen';
 
 /**

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { renderWithKit } from '../../../test/native/support/renderWithKit';
 import { FormScreen } from './FormScreen';
 
-jest.mock('../navigation/useLeaveGuard', () => ({ useLeaveGuard: () => () => {} }));
+jest.mock('../hooks/useLeaveGuard', () => ({ useLeaveGuard: () => () => {} }));
 jest.mock('./OfflineBanner', () => ({ OfflineBanner: () => null }));
 
 function EmptyForm({ onSave }) {

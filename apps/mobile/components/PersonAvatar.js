@@ -4,7 +4,7 @@ import { getInitials } from '@callboard/core/text';
 import { Avatar } from '@callboard/ui';
 import { memo } from 'react';
 import { useRecord } from '../context/agency';
-import { useMediaUrl } from '../lib/media/useMediaUrl';
+import { useMediaUrl } from '../hooks/useMediaUrl';
 
 /** `name` gives the initials where the viewer may not read the person's record. */
 export const PersonAvatar = memo(function PersonAvatar({ personId, name, size, style }) {

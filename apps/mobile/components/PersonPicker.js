@@ -14,8 +14,8 @@ import {
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useCan } from '../context/agency';
-import { usePeople } from '../lib/useRoster';
-import { useTask } from '../lib/useTask';
+import { usePeople } from '../hooks/useRoster';
+import { useTask } from '../hooks/useTask';
 import { ItemList } from './ItemList';
 import { PersonRow } from './PersonRow';
 

@@ -3,7 +3,7 @@ import { joinDetails } from '@callboard/core/text';
 import { ItemRow, useAppTheme } from '@callboard/ui';
 import { memo } from 'react';
 import { useIsPending } from '../context/agency';
-import { useOpenDetailParams } from '../navigation/openDetailContext';
+import { useOpenDetailParams } from '../context/openDetail';
 import { PersonAvatar } from './PersonAvatar';
 
 /** A list row. `onPress` receives the person's id, so that one callback can serve every row. */

@@ -1,6 +1,6 @@
 import { AppButton, EmptyState, LoadingState } from '@callboard/ui';
 import { useCan } from '../context/agency';
-import { useRestoreRecord } from '../lib/useRestoreRecord';
+import { useRestoreRecord } from '../hooks/useRestoreRecord';
 import { Screen } from './Screen';
 
 function DeletedState({ noun, collection, record }) {

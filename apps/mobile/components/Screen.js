@@ -8,7 +8,7 @@ import {
 } from '@callboard/ui';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePane } from '../navigation/paneContext';
+import { usePane } from '../context/pane';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 

@@ -2,7 +2,7 @@ import { AppText, IconAction, spacing } from '@callboard/ui';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePane } from '../navigation/paneContext';
+import { usePane } from '../context/pane';
 
 export function ScreenHeader({ title, actions }) {
   // Undefined for a screen that is drawn outside the navigator.

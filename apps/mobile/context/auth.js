@@ -2,8 +2,8 @@ import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { stopNotifications } from '../lib/push/systemNotifications';
 import { createSession } from '../lib/session/createSession';
-import { wipeAccountData } from '../lib/session/wipeAccountData';
 import { useServices } from './services';
+import { wipeAccountData } from './wipeAccountData';
 
 const AuthContext = createContext(null);
 

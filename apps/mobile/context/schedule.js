@@ -1,14 +1,14 @@
 import { createScheduleIndex } from '@callboard/core/schedule';
 import isEqual from 'fast-deep-equal/es6';
 import { createContext, useContext, useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
-import { useTimeFormat } from '../lib/useTimeFormat';
+import { useClockStore } from '../lib/clockStore';
 import { useStore } from './agency';
 
 const ScheduleContext = createContext(null);
 
 export function ScheduleProvider({ children }) {
   const store = useStore();
-  const { timeZone } = useTimeFormat();
+  const timeZone = useClockStore((clock) => clock.timeZone);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- All-day entries depend on the time zone.
   const index = useMemo(() => createScheduleIndex(store), [store, timeZone]);
   useLayoutEffect(() => index.connect(), [index]);

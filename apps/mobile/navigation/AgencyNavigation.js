@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useAccount } from '../context/agency';
+import { getTabNames, TABS_ROUTE } from '../lib/tabs';
 import { BackgroundListeners } from './BackgroundListeners';
 import { buildLinkingConfig } from './buildLinkingConfig';
 import { createPaneNavigator } from './PaneNavigator';
 import { renderScreenLayout, renderScreens } from './renderScreens';
 import { splitRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
-import { getTabNames, TABS_ROUTE } from './tabs';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const Stack = createPaneNavigator();

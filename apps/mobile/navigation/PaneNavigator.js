@@ -7,12 +7,12 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { OpenDetailContext } from './openDetailContext';
-import { PaneProvider } from './paneContext';
+import { OpenDetailContext } from '../context/openDetail';
+import { PaneProvider } from '../context/pane';
+import { TABS } from '../lib/tabs';
 import { getPaneLayout } from './paneLayout';
 import { PaneRouter } from './PaneRouter';
 import { StackView } from './StackView';
-import { TABS } from './tabs';
 
 /**
  * A native stack on a phone. From tablet width, its first route (the tabs) moves to a pane beside

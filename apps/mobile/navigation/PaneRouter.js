@@ -1,6 +1,6 @@
 import { StackActions, StackRouter } from '@react-navigation/native';
 import { shallow } from 'zustand/shallow';
-import { TABS, TABS_ROUTE } from './tabs';
+import { TABS, TABS_ROUTE } from '../lib/tabs';
 
 /** A stack whose first route holds the tabs, which stay usable beside the other routes on a wide screen. */
 export function PaneRouter(options) {

@@ -9,8 +9,8 @@ import {
 } from '@callboard/ui';
 import { useWindowDimensions, View } from 'react-native';
 import { BrandMark } from '../components/BrandMark';
+import { TABS } from '../lib/tabs';
 import { getPaneLayout } from './paneLayout';
-import { TABS } from './tabs';
 
 /** A bottom bar on a phone, a rail on a tablet and a sidebar on a desktop. */
 export function TabBar({ state, navigation, insets }) {

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { CrashBoundary } from '../components/CrashBoundary';
-import { usePane } from './paneContext';
+import { usePane } from '../context/pane';
 import { renderScreens } from './renderScreens';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';

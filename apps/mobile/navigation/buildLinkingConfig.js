@@ -1,8 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { Dimensions } from 'react-native';
+import { TABS_ROUTE } from '../lib/tabs';
 import { getPaneLayout } from './paneLayout';
 import { isDetailOfTab } from './routes';
-import { TABS_ROUTE } from './tabs';
 
 export function mapPaths(routes) {
   return Object.fromEntries(

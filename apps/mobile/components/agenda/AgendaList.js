@@ -2,8 +2,8 @@ import { formatDay, formatRelativeDay } from '@callboard/core/time';
 import { SectionHeading } from '@callboard/ui';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
+import { useToday } from '../../hooks/useNow';
 import { EventCard } from '../EventCard';
-import { useToday } from '../../lib/useNow';
 import { ItemList } from '../ItemList';
 import { listStyles } from './listStyles';
 

@@ -3,8 +3,8 @@ import { ItemRow, Panel, SectionHeading } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useAccount, useCan, useIsPending } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
-import { useNow } from '../../lib/useNow';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useNow } from '../../hooks/useNow';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 function BookOutRow({ bookOut }) {
   const navigation = useNavigation();

@@ -5,8 +5,8 @@ import { AppText, isLargeText, Panel, radii, scaleLineCount, spacing } from '@ca
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useRecord } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
-import { useEventType } from '../../lib/useEventType';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useEventType } from '../../hooks/useEventType';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { EventTags } from './EventTags';
 import { ParticipantAvatars } from './ParticipantAvatars';
 

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useActions } from '../../context/agency';
-import { useTask } from '../../lib/useTask';
+import { useTask } from '../../hooks/useTask';
 import { ColorSwatches } from './ColorSwatches';
 import { useEventTypes } from './useEventTypes';
 

@@ -1,6 +1,6 @@
 import { createThemedStyles, Icon, radii, spacing, Touchable, useAppTheme } from '@callboard/ui';
 import { ActivityIndicator, View } from 'react-native';
-import { usePaneWidth } from '../../navigation/usePaneWidth';
+import { usePaneWidth } from '../../hooks/usePaneWidth';
 import { MediaImage } from './MediaImage';
 
 const WIDE_PANE_WIDTH = 560;

@@ -3,7 +3,7 @@ import { createThemedStyles, Icon } from '@callboard/ui';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMediaUrl } from '../../lib/media/useMediaUrl';
+import { useMediaUrl } from '../../hooks/useMediaUrl';
 
 /** A decorative image that fills `style`. An icon replaces it until it has loaded. */
 export function MediaImage({ mediaKey, thumbnail = false, style }) {

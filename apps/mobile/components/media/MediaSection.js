@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useCan } from '../../context/agency';
 import { useServices } from '../../context/services';
 import { useUploads } from '../../context/uploads';
-import { useAddPhotos } from '../../lib/media/useAddPhotos';
+import { useAddPhotos } from '../../hooks/useAddPhotos';
 import { MediaGrid } from './MediaGrid';
 import { MEDIA_LABELS, MEDIA_NOT_SET_UP_MESSAGE } from './mediaLabels';
 import { PhotoSourceDialog } from './PhotoSourceDialog';

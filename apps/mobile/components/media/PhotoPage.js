@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer } from 'react-native-zoom-toolkit';
-import { useMediaUrl } from '../../lib/media/useMediaUrl';
+import { useMediaUrl } from '../../hooks/useMediaUrl';
 
 /** Sized to the photo itself, which bounds panning. The thumbnail shows until the photo has loaded. */
 export function PhotoPage({ mediaKey }) {

@@ -17,7 +17,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery } from 'react-native-zoom-toolkit';
 import { useActions } from '../../context/agency';
-import { useTask } from '../../lib/useTask';
+import { useTask } from '../../hooks/useTask';
 import { MEDIA_LABELS } from './mediaLabels';
 import { PhotoPage } from './PhotoPage';
 

@@ -4,7 +4,7 @@ import { Callout, ItemRow, Panel, SectionHeading } from '@callboard/ui';
 import { useState } from 'react';
 import { useEventChildren } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { RecipientRow, RecipientSheet } from './RecipientSheet';
 
 const MAX_INLINE_RECIPIENTS = 6;

@@ -7,8 +7,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useIsOnline } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
-import { useTask } from '../../lib/useTask';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useTask } from '../../hooks/useTask';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { ConnectionNotice } from '../ConnectionNotice';
 import { useSendNotice } from './useSendNotice';
 

@@ -2,7 +2,7 @@ import { DELIVERY_REASON_LABELS } from '@callboard/core/notices';
 import { AppText, ItemRow, Sheet, spacing, Tag } from '@callboard/ui';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
-import { usePersonName } from '../../lib/usePersonName';
+import { usePersonName } from '../../hooks/usePersonName';
 import { PersonAvatar } from '../PersonAvatar';
 
 const DELIVERY_TAGS = {

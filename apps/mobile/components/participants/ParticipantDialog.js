@@ -2,7 +2,7 @@ import { createParticipantFormSchema, toParticipantFormValues } from '@callboard
 import { AppDialog, FormChoiceChips, FormSwitchRow, FormTextField } from '@callboard/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { usePersonName } from '../../lib/usePersonName';
+import { usePersonName } from '../../hooks/usePersonName';
 import { SlotFields } from './SlotFields';
 
 const BOOKING_OPTIONS = [

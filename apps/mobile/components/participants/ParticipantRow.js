@@ -2,8 +2,8 @@ import { PERSON_KIND_LABELS } from '@callboard/core/records';
 import { joinDetails } from '@callboard/core/text';
 import { ItemRow, spacing } from '@callboard/ui';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { usePersonName } from '../../lib/usePersonName';
-import { usePaneWidth } from '../../navigation/usePaneWidth';
+import { usePaneWidth } from '../../hooks/usePaneWidth';
+import { usePersonName } from '../../hooks/usePersonName';
 import { PersonAvatar } from '../PersonAvatar';
 import { useCallTimeText } from './useCallTimeText';
 

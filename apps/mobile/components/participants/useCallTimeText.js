@@ -1,7 +1,7 @@
 import { isSingleDay, isSlotInside } from '@callboard/core/events';
 import { getSlotInterval } from '@callboard/core/schedule';
 import { getZoneCity, isAbroad } from '@callboard/core/zones';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 /** Returns null without an `event` or a slot. Abroad, the local time follows the device's. */
 export function useCallTimeText(event, personId) {

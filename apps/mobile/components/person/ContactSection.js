@@ -1,5 +1,5 @@
 import { Panel, SectionHeading, ValueRow } from '@callboard/ui';
-import { useLinks } from '../../lib/links';
+import { useLinks } from '../../hooks/useLinks';
 
 export function ContactSection({ person: { phone, email } }) {
   const { openDialer, openMail } = useLinks();

@@ -2,7 +2,7 @@ import { AppDialog, Callout, useSnackbar } from '@callboard/ui';
 import { useActions, useIsOnline } from '../../context/agency';
 import { useServices } from '../../context/services';
 import { useUploadQueue } from '../../context/uploads';
-import { useTask } from '../../lib/useTask';
+import { useTask } from '../../hooks/useTask';
 import { ConnectionNotice } from '../ConnectionNotice';
 
 export function ErasePersonDialog({ person, onErased, onDismiss }) {

@@ -1,7 +1,7 @@
 import { formatSize, formatSizeWithUnit, getPresentSizeDefinitions } from '@callboard/core/sizes';
 import { AppText, Panel, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
-import { useUnits } from '../../lib/useUnits';
+import { useUnits } from '../../hooks/useUnits';
 import { SizesHeading } from './SizesHeading';
 
 const MAX_FIGURE_LENGTH = 4;

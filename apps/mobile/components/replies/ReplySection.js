@@ -4,7 +4,7 @@ import { Callout, ItemRow, Panel, Tag } from '@callboard/ui';
 import { useState } from 'react';
 import { useAccount, useCan, useEventChildren, useStore } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
-import { useNow } from '../../lib/useNow';
+import { useNow } from '../../hooks/useNow';
 import { NotifyDialog } from '../notices/NotifyDialog';
 import { ReplyButtons } from './ReplyButtons';
 import { REPLY_TAGS } from './ReplyTag';

@@ -2,7 +2,7 @@ import { isOnEvent } from '@callboard/core/records';
 import { isAnswered, isReplyRequested } from '@callboard/core/replies';
 import { Tag } from '@callboard/ui';
 import { useRecord } from '../../context/agency';
-import { useNow } from '../../lib/useNow';
+import { useNow } from '../../hooks/useNow';
 import { useReplyStatus } from './useReplyStatus';
 
 export const REPLY_TAGS = {

@@ -3,7 +3,7 @@ import { joinDetails } from '@callboard/core/text';
 import { Icon, ItemRow, radii, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '../../context/agency';
-import { useEventType } from '../../lib/useEventType';
+import { useEventType } from '../../hooks/useEventType';
 import { PendingTag } from '../PendingTag';
 
 /** `rowProps` are passed to ItemRow. */

@@ -1,6 +1,6 @@
 import { withTimeout } from '@callboard/core/timeout';
 import { getThumbnailKey } from '@callboard/core/records';
-import { getUrlCache } from '../media/useMediaUrl';
+import { getUrlCache } from '../media/getUrlCache';
 import { loadPrintablePhoto } from './loadPrintablePhoto';
 
 const PHOTO_TIMEOUT_MS = 15_000;

@@ -1,9 +1,9 @@
 import { AppButton, EmptyState } from '@callboard/ui';
 import { useEffect } from 'react';
 import { Screen } from '../../components/Screen';
+import { wipeCaches } from '../../context/wipeAccountData';
+import { useSignOut } from '../../hooks/useSignOut';
 import { DISABLED_MESSAGE } from '../../lib/api/ServiceError';
-import { wipeCaches } from '../../lib/session/wipeAccountData';
-import { useSignOut } from '../../lib/useSignOut';
 
 export function DisabledScreen() {
   const signOut = useSignOut();

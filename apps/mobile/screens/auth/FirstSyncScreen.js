@@ -1,8 +1,8 @@
 import { AppButton, EmptyState, LoadingState } from '@callboard/ui';
 import { Screen } from '../../components/Screen';
 import { useSyncStatus } from '../../context/agency';
+import { useSignOut } from '../../hooks/useSignOut';
 import { OFFLINE_MESSAGE } from '../../lib/api/ServiceError';
-import { useSignOut } from '../../lib/useSignOut';
 
 /** Shown until this device holds enough of the agency to draw the first tab. */
 export function FirstSyncScreen() {

@@ -3,7 +3,7 @@ import { AppButton, Callout, Panel } from '@callboard/ui';
 import { useState } from 'react';
 import { EmailField } from '../../components/CredentialFields';
 import { useServices } from '../../context/services';
-import { useServerForm } from '../../lib/useServerForm';
+import { useServerForm } from '../../hooks/useServerForm';
 import { AuthLayout } from './AuthLayout';
 
 export function ResetPasswordScreen() {

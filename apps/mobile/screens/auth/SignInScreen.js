@@ -3,7 +3,7 @@ import { AppButton, AppText, Callout, Panel, spacing } from '@callboard/ui';
 import { StyleSheet } from 'react-native';
 import { EmailField, PasswordField } from '../../components/CredentialFields';
 import { useAuth } from '../../context/auth';
-import { useServerForm } from '../../lib/useServerForm';
+import { useServerForm } from '../../hooks/useServerForm';
 import { AuthLayout } from './AuthLayout';
 import { EntryChoices } from './EntryChoices';
 import { getNextFieldProps } from './getNextFieldProps';

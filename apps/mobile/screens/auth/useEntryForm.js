@@ -1,7 +1,7 @@
 import { signUpSchema } from '@callboard/core/accounts';
 import { useState } from 'react';
 import { useAuth } from '../../context/auth';
-import { useServerForm } from '../../lib/useServerForm';
+import { useServerForm } from '../../hooks/useServerForm';
 
 const FIELDS_BY_REASON = {
   email_in_use: 'email',

@@ -10,10 +10,10 @@ import { PersonAvatar } from '../../components/PersonAvatar';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { useAccount, useActions, useCan } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
-import { useDeleteWithUndo } from '../../lib/useDeleteWithUndo';
-import { useToday } from '../../lib/useNow';
-import { usePersonName } from '../../lib/usePersonName';
-import { useRecordSnapshot } from '../../lib/useRecordSnapshot';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useToday } from '../../hooks/useNow';
+import { usePersonName } from '../../hooks/usePersonName';
+import { useRecordSnapshot } from '../../hooks/useRecordSnapshot';
 import { setFormValues } from '../../lib/setFormValues';
 import { IntervalFields } from './IntervalFields';
 

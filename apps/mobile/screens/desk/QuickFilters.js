@@ -2,8 +2,8 @@ import { addDays, createAllDayInterval, formatDayKey } from '@callboard/core/tim
 import { spacing, ToggleChip } from '@callboard/ui';
 import isEqual from 'fast-deep-equal';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useToday } from '../../lib/useNow';
-import { usePersonTags } from '../../lib/useRoster';
+import { useToday } from '../../hooks/useNow';
+import { usePersonTags } from '../../hooks/useRoster';
 import { OptionChips } from './OptionChips';
 import { SizeRangeFields } from './SizeRangeFields';
 

@@ -1,7 +1,7 @@
 import { formatCount } from '@callboard/core/text';
 import { AppText, Callout, spacing, ToggleChip } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 const COVERAGE_WARNINGS = {
   restricted: 'You cannot see every event, so these talents may have other bookings.',

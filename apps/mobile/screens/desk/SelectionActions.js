@@ -1,7 +1,7 @@
 import { AppButton, ButtonRow } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useCan } from '../../context/agency';
-import { useDocuments } from '../../lib/documents';
+import { useDocuments } from '../../hooks/useDocuments';
 
 export function SelectionActions({ personIds, interval }) {
   const navigation = useNavigation();

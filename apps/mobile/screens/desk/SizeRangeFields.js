@@ -3,7 +3,7 @@ import { getSizeDefinition, isLengthSize } from '@callboard/core/sizes';
 import { TextField } from '@callboard/ui';
 import { useState } from 'react';
 import { FieldRow } from '../../components/FieldRow';
-import { useUnits } from '../../lib/useUnits';
+import { useUnits } from '../../hooks/useUnits';
 
 const BOUND_LABELS = { min: 'from', max: 'to' };
 

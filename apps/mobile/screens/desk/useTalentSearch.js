@@ -4,10 +4,10 @@ import { getAvailabilityByPerson } from '@callboard/core/schedule';
 import { createAllDayInterval } from '@callboard/core/time';
 import { useMemo, useState } from 'react';
 import { useScheduleQuery } from '../../context/schedule';
-import { useToday } from '../../lib/useNow';
-import { usePeople } from '../../lib/useRoster';
-import { useScheduleCoverage } from '../../lib/useScheduleCoverage';
-import { useUnits } from '../../lib/useUnits';
+import { useToday } from '../../hooks/useNow';
+import { usePeople } from '../../hooks/useRoster';
+import { useScheduleCoverage } from '../../hooks/useScheduleCoverage';
+import { useUnits } from '../../hooks/useUnits';
 
 export const EMPTY_FILTERS = { sizeTexts: {}, tags: [], optionsByFieldId: {} };
 

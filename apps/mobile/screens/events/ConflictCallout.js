@@ -3,8 +3,8 @@ import { getDayRange } from '@callboard/core/time';
 import { Callout, fonts, Touchable } from '@callboard/ui';
 import { StyleSheet, Text } from 'react-native';
 import { useAccount } from '../../context/agency';
-import { usePersonName } from '../../lib/usePersonName';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { usePersonName } from '../../hooks/usePersonName';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 /** Names the other booking. Its date is left out when both are on the same single day. */
 export function ConflictCallout({ event, conflict: { personId, severity, other }, onOpenEvent }) {

@@ -4,8 +4,8 @@ import { AppButton, Callout, spacing } from '@callboard/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScheduleQuery } from '../../context/schedule';
+import { useScheduleCoverage } from '../../hooks/useScheduleCoverage';
 import { ConflictCallout } from './ConflictCallout';
-import { useScheduleCoverage } from '../../lib/useScheduleCoverage';
 
 const COLLAPSED_COUNT = 3;
 const COVERAGE_MESSAGES = {

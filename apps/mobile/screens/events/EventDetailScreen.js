@@ -11,7 +11,7 @@ import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { ReplySection } from '../../components/replies/ReplySection';
 import { Screen } from '../../components/Screen';
 import { useCan, useLoadedRecord } from '../../context/agency';
-import { useDocuments } from '../../lib/documents';
+import { useDocuments } from '../../hooks/useDocuments';
 import { ConflictList } from './ConflictList';
 import { EventActions } from './detail/EventActions';
 import { EventPeople } from './detail/EventPeople';

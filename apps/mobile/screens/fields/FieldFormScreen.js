@@ -17,9 +17,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { FormScreen } from '../../components/FormScreen';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { useActions, useCan, useRecords } from '../../context/agency';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useRecordSnapshot } from '../../hooks/useRecordSnapshot';
 import { toOptions } from '../../lib/toOptions';
-import { useDeleteWithUndo } from '../../lib/useDeleteWithUndo';
-import { useRecordSnapshot } from '../../lib/useRecordSnapshot';
 
 const TYPE_OPTIONS = toOptions(FIELD_TYPE_LABELS);
 

@@ -16,7 +16,7 @@ import { ItemList } from '../../components/ItemList';
 import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
 import { useAccount, useCan } from '../../context/agency';
-import { usePeople } from '../../lib/useRoster';
+import { usePeople } from '../../hooks/useRoster';
 import { PeopleEmptyState } from './PeopleEmptyState';
 
 const TABS = [

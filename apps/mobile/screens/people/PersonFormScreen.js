@@ -1,6 +1,6 @@
 import { PERSON_KINDS, withDefaults } from '@callboard/core/records';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
-import { useRecordSnapshot } from '../../lib/useRecordSnapshot';
+import { useRecordSnapshot } from '../../hooks/useRecordSnapshot';
 import { PersonForm } from './form/PersonForm';
 
 function ExistingPersonForm({ personId }) {

@@ -2,15 +2,15 @@ import { groupEntriesByDay } from '@callboard/core/schedule';
 import { EmptyState, SearchField } from '@callboard/ui';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { AgendaList } from '../../components/agenda/AgendaList';
+import { listStyles } from '../../components/agenda/listStyles';
+import { usePageLimit } from '../../components/agenda/usePageLimit';
 import { Screen } from '../../components/Screen';
 import { useScheduleQuery } from '../../context/schedule';
-import { useNow } from '../../lib/useNow';
-import { AgendaList } from '../../components/agenda/AgendaList';
+import { useNow } from '../../hooks/useNow';
 import { HistoryFooter } from './lists/HistoryFooter';
-import { listStyles } from '../../components/agenda/listStyles';
 import { useEventSearch } from './lists/useEventSearch';
 import { useHistoryRange } from './lists/useHistoryRange';
-import { usePageLimit } from '../../components/agenda/usePageLimit';
 
 const SearchResults = memo(function SearchResults({ query }) {
   const search = useEventSearch();

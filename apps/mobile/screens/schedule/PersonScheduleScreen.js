@@ -1,16 +1,16 @@
 import { getPastAgenda } from '@callboard/core/schedule';
 import { EmptyState, Fab, TabStrip } from '@callboard/ui';
 import { useState } from 'react';
+import { AgendaList } from '../../components/agenda/AgendaList';
+import { usePageLimit } from '../../components/agenda/usePageLimit';
 import { RecordUnavailable } from '../../components/RecordUnavailable';
 import { Screen } from '../../components/Screen';
 import { useLoadedRecord } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
-import { useNow } from '../../lib/useNow';
-import { AgendaList } from '../../components/agenda/AgendaList';
+import { useNow } from '../../hooks/useNow';
 import { HistoryFooter } from './lists/HistoryFooter';
 import { UpcomingView } from './lists/UpcomingView';
 import { useHistoryRange } from './lists/useHistoryRange';
-import { usePageLimit } from '../../components/agenda/usePageLimit';
 import { ScopeNotice } from './ScopeNotice';
 import { useScheduleActions } from './useScheduleActions';
 

@@ -6,8 +6,8 @@ import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
 import { Screen } from '../../components/Screen';
 import { useAccount, useAgency, useIsOnline } from '../../context/agency';
-import { useAccounts } from '../../lib/useAccounts';
-import { useUnsentCount } from '../../lib/useUnsentCount';
+import { useAccounts } from '../../hooks/useAccounts';
+import { useUnsentCount } from '../../hooks/useUnsentCount';
 import { HandOverSection } from './HandOverSection';
 
 export function DeleteAccountScreen({ navigation }) {

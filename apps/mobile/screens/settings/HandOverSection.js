@@ -12,7 +12,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useIsOnline } from '../../context/agency';
 import { useServices } from '../../context/services';
-import { useTask } from '../../lib/useTask';
+import { useTask } from '../../hooks/useTask';
 
 /** Lets the last admin promote one of the other active `accounts`. */
 export function HandOverSection({ accounts }) {

@@ -6,9 +6,9 @@ import { NotificationSwitch } from '../../components/notices/NotificationSwitch'
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { Screen } from '../../components/Screen';
 import { useAccount, useAgency } from '../../context/agency';
-import { useSignOut } from '../../lib/useSignOut';
-import { useTask } from '../../lib/useTask';
-import { useUnits } from '../../lib/useUnits';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useTask } from '../../hooks/useTask';
+import { useUnits } from '../../hooks/useUnits';
 import { getSettingsLinks } from './settingsLinks';
 
 export function SettingsScreen({ navigation }) {

@@ -1,5 +1,5 @@
 import { can } from '@callboard/core/permissions';
-import { getTabNames } from '../../navigation/tabs';
+import { getTabNames } from '../../lib/tabs';
 
 const canAny = (actions, collections) => (account) =>
   actions.some((action) => collections.some((collection) => can(account, action, collection)));

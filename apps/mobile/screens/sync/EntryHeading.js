@@ -1,7 +1,7 @@
 import { joinDetails } from '@callboard/core/text';
 import { AppText, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { getEntryAction } from './describeEntry';
 
 export function EntryHeading({ entry }) {

@@ -3,8 +3,8 @@ import { AppButton, AppText, Callout, Panel, spacing, useSnackbar } from '@callb
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../context/agency';
-import { useTimeFormat } from '../../lib/useTimeFormat';
-import { useUnits } from '../../lib/useUnits';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useUnits } from '../../hooks/useUnits';
 import { describeEntryChanges, formatEntriesAsText, getEntryHeading } from './describeEntry';
 import { EntryHeading } from './EntryHeading';
 import { useRefusedActions } from './useRefusedActions';

@@ -2,7 +2,7 @@ import { formatCount } from '@callboard/core/text';
 import { AppButton, AppText, Icon, Panel, ProgressMeter, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useSyncStatus } from '../../context/agency';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 function getHeadline(
   { isOnline, isUpdateRequired, progress, pendingCount, refusedCount },

@@ -8,8 +8,8 @@ import { PhotosSection } from '../../components/person/PhotosSection';
 import { SizesSection } from '../../components/person/SizesSection';
 import { Screen } from '../../components/Screen';
 import { useAccount, useCan, useRecord } from '../../context/agency';
-import { useExports } from '../../lib/useExports';
-import { useSignOut } from '../../lib/useSignOut';
+import { useExports } from '../../hooks/useExports';
+import { useSignOut } from '../../hooks/useSignOut';
 
 function ProfileSections({ person }) {
   return (

@@ -1,13 +1,13 @@
 import { getAgenda } from '@callboard/core/schedule';
 import { EmptyState, spacing, ToggleChip } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
-import { Screen } from '../../components/Screen';
-import { useAccount, useRecord } from '../../context/agency';
-import { useScheduleQuery } from '../../context/schedule';
-import { useNow } from '../../lib/useNow';
 import { AgendaList } from '../../components/agenda/AgendaList';
 import { listStyles } from '../../components/agenda/listStyles';
 import { usePageLimit } from '../../components/agenda/usePageLimit';
+import { Screen } from '../../components/Screen';
+import { useAccount, useRecord } from '../../context/agency';
+import { useScheduleQuery } from '../../context/schedule';
+import { useNow } from '../../hooks/useNow';
 import { NextEventCard } from './NextEventCard';
 import { ReplyRequests } from './ReplyRequests';
 

@@ -5,8 +5,8 @@ import { getZoneCity, isAbroad } from '@callboard/core/zones';
 import { AppText, createThemedStyles, Panel, spacing, ToggleChip, Touchable } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
-import { useLinks } from '../../lib/links';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useLinks } from '../../hooks/useLinks';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 export function NextEventCard({ booking: { event, personId, start, state }, now }) {
   const styles = useStyles();

@@ -9,7 +9,7 @@ import { ReplyButtons } from '../../components/replies/ReplyButtons';
 import { REPLY_TAGS } from '../../components/replies/ReplyTag';
 import { useReplyStatus } from '../../components/replies/useReplyStatus';
 import { useRecords } from '../../context/agency';
-import { useTimeFormat } from '../../lib/useTimeFormat';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 const INITIAL_REQUEST_COUNT = 2;
 const PAGE_SIZE = 10;

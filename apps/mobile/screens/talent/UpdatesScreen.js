@@ -3,11 +3,11 @@ import { AppText, EmptyState, Panel, spacing } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listStyles } from '../../components/agenda/listStyles';
 import { ItemList } from '../../components/ItemList';
 import { Screen } from '../../components/Screen';
 import { useRecord, useRecords } from '../../context/agency';
-import { useTimeFormat } from '../../lib/useTimeFormat';
-import { listStyles } from '../../components/agenda/listStyles';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 function UpdateCard({ update: { eventId, title, message, sentAt } }) {
   const navigation = useNavigation();

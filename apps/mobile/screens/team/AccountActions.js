@@ -3,7 +3,7 @@ import { AppButton, ButtonRow, Callout, useConfirm, useSnackbar } from '@callboa
 import { useState } from 'react';
 import { useAccount, useIsOnline } from '../../context/agency';
 import { useServices } from '../../context/services';
-import { useTask } from '../../lib/useTask';
+import { useTask } from '../../hooks/useTask';
 import { InviteCodeDialog } from './InviteCodeDialog';
 
 /** Resend and revoke for a pending invite; disable or enable for an account. */

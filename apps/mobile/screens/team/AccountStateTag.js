@@ -1,5 +1,5 @@
 import { Tag } from '@callboard/ui';
-import { useNow } from '../../lib/useNow';
+import { useNow } from '../../hooks/useNow';
 
 const STATE_TAGS = {
   active: { label: 'Active', tone: 'success' },

@@ -13,7 +13,7 @@ import { EmailField } from '../../components/CredentialFields';
 import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
 import { useIsOnline } from '../../context/agency';
-import { useLeaveGuard } from '../../navigation/useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { GrantsEditor } from './GrantsEditor';
 import { InviteCodeDialog } from './InviteCodeDialog';
 import { RolePanel } from './RolePanel';

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { ItemList } from '../../components/ItemList';
 import { Screen } from '../../components/Screen';
 import { useCan } from '../../context/agency';
-import { useAccounts } from '../../lib/useAccounts';
+import { useAccounts } from '../../hooks/useAccounts';
 import { AccountRow } from './AccountRow';
 
 export function UsersScreen({ navigation }) {

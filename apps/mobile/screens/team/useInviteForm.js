@@ -3,7 +3,7 @@ import { inviteAddressSchema } from '@callboard/core/invites';
 import { useState } from 'react';
 import { useAccount, useActions } from '../../context/agency';
 import { useServices } from '../../context/services';
-import { useServerForm } from '../../lib/useServerForm';
+import { useServerForm } from '../../hooks/useServerForm';
 
 export function getPersonAddress(person, channel) {
   return (channel === 'mail' ? person.email : person.phone) ?? '';

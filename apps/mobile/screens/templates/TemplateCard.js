@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TemplateRow } from '../../components/templates/TemplateRow';
 import { useCan } from '../../context/agency';
-import { useDeleteWithUndo } from '../../lib/useDeleteWithUndo';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 
 export const TemplateCard = memo(function TemplateCard({ template }) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import { RecordUnavailable } from '../../components/RecordUnavailable';
-import { useRecordSnapshot } from '../../lib/useRecordSnapshot';
+import { useRecordSnapshot } from '../../hooks/useRecordSnapshot';
 import { TemplateForm } from './TemplateForm';
 
 export function TemplateFormScreen({ route }) {

@@ -6,8 +6,8 @@ import { AppButton, IconAction, ItemRow, Panel, spacing } from '@callboard/ui';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/agency';
-import { useNow } from '../../lib/useNow';
-import { useRestoreRecord } from '../../lib/useRestoreRecord';
+import { useNow } from '../../hooks/useNow';
+import { useRestoreRecord } from '../../hooks/useRestoreRecord';
 
 const SUMMARIZERS = {
   events: (event) => ({

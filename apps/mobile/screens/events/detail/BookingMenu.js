@@ -8,7 +8,7 @@ import {
 import { OverflowMenu, useSnackbar } from '@callboard/ui';
 import { useActions } from '../../../context/agency';
 import { useScheduleIndex, useScheduleQuery } from '../../../context/schedule';
-import { usePersonName } from '../../../lib/usePersonName';
+import { usePersonName } from '../../../hooks/usePersonName';
 
 const BOOKING_ITEMS = [
   { booking: 'confirmed', label: 'Confirm', icon: 'check-circle-outline' },

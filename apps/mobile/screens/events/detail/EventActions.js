@@ -1,8 +1,8 @@
 import { IconAction, OverflowMenu, useConfirm } from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useCan } from '../../../context/agency';
-import { useDeleteWithUndo } from '../../../lib/useDeleteWithUndo';
-import { useExports } from '../../../lib/useExports';
+import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
+import { useExports } from '../../../hooks/useExports';
 
 /** The header's actions. `onChange` receives the changed fields of `event`. */
 export function EventActions({ event, onChange }) {

@@ -6,8 +6,8 @@ import { BookingTag } from '../../../components/participants/BookingTag';
 import { useCallTimeText } from '../../../components/participants/useCallTimeText';
 import { PendingTag } from '../../../components/PendingTag';
 import { useAccount, useIsPending, useRecord } from '../../../context/agency';
-import { useLinks } from '../../../lib/links';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useLinks } from '../../../hooks/useLinks';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 
 function SummaryLine({ icon, ...textProps }) {
   return (

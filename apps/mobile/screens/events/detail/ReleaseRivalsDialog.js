@@ -1,9 +1,9 @@
 import { setBooking } from '@callboard/core/events';
 import { AppDialog, Callout, ItemRow } from '@callboard/ui';
 import { PersonAvatar } from '../../../components/PersonAvatar';
-import { usePersonName } from '../../../lib/usePersonName';
-import { useTask } from '../../../lib/useTask';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { usePersonName } from '../../../hooks/usePersonName';
+import { useTask } from '../../../hooks/useTask';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { useSaveEvent } from '../useSaveEvent';
 
 function RivalRow({ event, personId }) {

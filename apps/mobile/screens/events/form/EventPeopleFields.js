@@ -8,8 +8,8 @@ import { AvailabilityTag } from '../../../components/AvailabilityTag';
 import { ParticipantFields } from '../../../components/participants/ParticipantFields';
 import { useIsPersonDeleted } from '../../../components/participants/useIsPersonDeleted';
 import { useScheduleQuery } from '../../../context/schedule';
+import { useScheduleCoverage } from '../../../hooks/useScheduleCoverage';
 import { setFormValues } from '../../../lib/setFormValues';
-import { useScheduleCoverage } from '../../../lib/useScheduleCoverage';
 import { ConflictList } from '../ConflictList';
 import { SlotSeriesDialog } from './SlotSeriesDialog';
 

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { BoundaryField } from '../../../components/BoundaryField';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { setFormValues } from '../../../lib/setFormValues';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
 function FormBoundaryField({ control, name, ...fieldProps }) {

@@ -5,7 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { SlotFields } from '../../../components/participants/SlotFields';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 
 const DEFAULT_SLOT = { durationMin: 15 };
 

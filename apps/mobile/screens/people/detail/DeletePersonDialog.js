@@ -1,6 +1,6 @@
 import { describePersonDeletion } from '@callboard/core/people';
 import { AppDialog } from '@callboard/ui';
-import { useDeleteWithUndo } from '../../../lib/useDeleteWithUndo';
+import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
 import { usePersonEventCount } from './usePersonEventCount';
 
 export function DeletePersonDialog({ person, onDeleted, onDismiss }) {

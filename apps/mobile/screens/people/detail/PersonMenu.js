@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ErasePersonDialog } from '../../../components/person/ErasePersonDialog';
 import { useAccount, useCan, useRecords } from '../../../context/agency';
-import { useExports } from '../../../lib/useExports';
+import { useExports } from '../../../hooks/useExports';
 import { DeletePersonDialog } from './DeletePersonDialog';
 
 // Deleting a person disables their account or revokes their invite.

@@ -1,7 +1,7 @@
 import { AppText, createThemedStyles, Icon, radii, spacing, Touchable } from '@callboard/ui';
 import { useWindowDimensions, View } from 'react-native';
-import { useDocuments } from '../../../lib/documents';
-import { useLinks } from '../../../lib/links';
+import { useDocuments } from '../../../hooks/useDocuments';
+import { useLinks } from '../../../hooks/useLinks';
 
 const MIN_ACTION_WIDTH = 56;
 

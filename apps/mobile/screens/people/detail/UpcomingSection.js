@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EventCard } from '../../../components/EventCard';
 import { useCan } from '../../../context/agency';
 import { useScheduleQuery } from '../../../context/schedule';
-import { useNow } from '../../../lib/useNow';
+import { useNow } from '../../../hooks/useNow';
 
 const PREVIEW_EVENT_COUNT = 4;
 

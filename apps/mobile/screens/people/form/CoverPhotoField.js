@@ -16,9 +16,9 @@ import { PhotoSourceDialog } from '../../../components/media/PhotoSourceDialog';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { useServices } from '../../../context/services';
 import { useUploads } from '../../../context/uploads';
+import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
+import { useTask } from '../../../hooks/useTask';
 import { preparePhoto } from '../../../lib/media/preparePhoto';
-import { usePhotoPicker } from '../../../lib/media/usePhotoPicker';
-import { useTask } from '../../../lib/useTask';
 
 const PREVIEW_SIZE = 64;
 

@@ -1,6 +1,6 @@
 import { FormTextField } from '@callboard/ui';
 import { useWatch } from 'react-hook-form';
-import { usePeopleNamed } from '../../../lib/useRoster';
+import { usePeopleNamed } from '../../../hooks/useRoster';
 
 /** The name input. It warns of a namesake, without blocking the save. */
 export function NameField({ control, personId }) {

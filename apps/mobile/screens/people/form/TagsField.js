@@ -2,7 +2,7 @@ import { addTags, suggestTags } from '@callboard/core/people';
 import { Panel, SectionHeading, spacing, TextField, ToggleChip } from '@callboard/ui';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { usePersonTags } from '../../../lib/useRoster';
+import { usePersonTags } from '../../../hooks/useRoster';
 
 const STARTER_BOARDS = ['Women', 'Men', 'New faces'];
 const MAX_SUGGESTIONS = 6;

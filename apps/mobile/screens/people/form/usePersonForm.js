@@ -7,8 +7,8 @@ import { useForm } from 'react-hook-form';
 import { useFieldDefs } from '../../../components/customFields/useFieldDefs';
 import { useActions } from '../../../context/agency';
 import { useUploadQueue } from '../../../context/uploads';
-import { usePersonTags } from '../../../lib/useRoster';
-import { useUnits } from '../../../lib/useUnits';
+import { usePersonTags } from '../../../hooks/useRoster';
+import { useUnits } from '../../../hooks/useUnits';
 
 /** `person` is the record as the form opened it, and has no `id` if it is new. */
 export function usePersonForm(person) {

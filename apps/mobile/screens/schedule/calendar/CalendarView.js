@@ -2,7 +2,7 @@ import { addMonths, formatMonth, getMonthGridRange, getMonthStart } from '@callb
 import { FAB_CLEARANCE, Panel, spacing } from '@callboard/ui';
 import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { DateToolbar } from '../dated/DateToolbar';
 import { WeekdayRow } from '../dated/MonthGrid';
 import { PageContext } from '../dated/pageContext';

@@ -2,8 +2,8 @@ import { getDaySummary } from '@callboard/core/schedule';
 import { getMonthGridRange, listDays } from '@callboard/core/time';
 import { memo } from 'react';
 import { useScheduleQuery } from '../../../context/schedule';
-import { useToday } from '../../../lib/useNow';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useToday } from '../../../hooks/useNow';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { MonthGrid } from '../dated/MonthGrid';
 import { CalendarDay } from './CalendarDay';
 

@@ -1,7 +1,7 @@
 import { getOrInsert } from '@callboard/core/collections';
 import { radii } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
-import { useEventType } from '../../../lib/useEventType';
+import { useEventType } from '../../../hooks/useEventType';
 
 const MARK_SIZE = 7;
 const DOT = { width: MARK_SIZE, height: MARK_SIZE, borderRadius: radii.full };

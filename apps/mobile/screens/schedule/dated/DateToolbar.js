@@ -1,7 +1,7 @@
 import { AppText, Icon, IconAction, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../../lib/useNow';
+import { useToday } from '../../../hooks/useNow';
 import { JumpToDateDialog } from './JumpToDateDialog';
 import { usePage } from './pageContext';
 

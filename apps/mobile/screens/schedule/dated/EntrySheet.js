@@ -2,8 +2,8 @@ import { joinDetails } from '@callboard/core/text';
 import { createThemedStyles, ItemRow, Panel, Sheet, spacing } from '@callboard/ui';
 import { FlatList } from 'react-native';
 import { EventCardView } from '../../../components/eventCardParts/EventCardView';
-import { usePersonName } from '../../../lib/usePersonName';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { usePersonName } from '../../../hooks/usePersonName';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 
 function BookOutCard({ bookOut, onPress }) {
   const { formatInterval } = useTimeFormat();

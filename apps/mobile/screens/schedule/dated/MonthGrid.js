@@ -3,7 +3,7 @@ import { AppText, spacing } from '@callboard/ui';
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { MAX_GRID_FONT_SCALE } from './gridFontScale';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };

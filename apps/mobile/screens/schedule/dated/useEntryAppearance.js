@@ -1,8 +1,8 @@
 import { describeEntry } from '@callboard/core/schedule';
 import { useAppTheme } from '@callboard/ui';
 import { useScheduleQuery } from '../../../context/schedule';
-import { useEventType } from '../../../lib/useEventType';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useEventType } from '../../../hooks/useEventType';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 
 const STATUS_ICONS = { draft: 'pencil-outline', done: 'check' };
 

@@ -1,6 +1,6 @@
 import { Fab } from '@callboard/ui';
 import { useCallback, useState } from 'react';
-import { useToday } from '../../../lib/useNow';
+import { useToday } from '../../../hooks/useNow';
 import { CalendarView } from '../calendar/CalendarView';
 import { GroupsView } from '../lists/GroupsView';
 import { UpcomingView } from '../lists/UpcomingView';

@@ -3,7 +3,7 @@ import { IconAction, ToggleChip } from '@callboard/ui';
 import { useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { PersonPicker } from '../../../components/PersonPicker';
-import { usePaneWidth } from '../../../navigation/usePaneWidth';
+import { usePaneWidth } from '../../../hooks/usePaneWidth';
 
 // In a narrower pane, the "Everyone" chip would leave no room for the agency's name.
 const MIN_CHIP_PANE_WIDTH = 380;

@@ -1,6 +1,6 @@
 import { AppText, Icon, radii, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
 import { StyleSheet } from 'react-native';
-import { useEventType } from '../../../lib/useEventType';
+import { useEventType } from '../../../hooks/useEventType';
 
 export function GroupHeading({ typeId, eventCount, isExpanded, onPress }) {
   const { name, tint } = useEventType(typeId);

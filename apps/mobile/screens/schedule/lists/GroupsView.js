@@ -3,13 +3,13 @@ import { addDays, getDaysInterval, getDayStart } from '@callboard/core/time';
 import { AppButton, spacing } from '@callboard/ui';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listStyles } from '../../../components/agenda/listStyles';
 import { EventCard } from '../../../components/EventCard';
 import { ItemList } from '../../../components/ItemList';
 import { useScheduleQuery } from '../../../context/schedule';
-import { useToday } from '../../../lib/useNow';
+import { useToday } from '../../../hooks/useNow';
 import { RadioChips } from '../RadioChips';
 import { GroupHeading } from './GroupHeading';
-import { listStyles } from '../../../components/agenda/listStyles';
 import { NoEvents } from './NoEvents';
 import { RECENT_DAY_COUNT } from './useHistoryRange';
 

@@ -3,8 +3,8 @@ import { AppButton, EmptyState, FAB_CLEARANCE, LoadingState } from '@callboard/u
 import { ScrollView, StyleSheet } from 'react-native';
 import { useEventRange, useSyncStatus } from '../../../context/agency';
 import { useScheduleQuery } from '../../../context/schedule';
-import { useToday } from '../../../lib/useNow';
-import { usePersonName } from '../../../lib/usePersonName';
+import { useToday } from '../../../hooks/useNow';
+import { usePersonName } from '../../../hooks/usePersonName';
 import { useScheduleActions } from '../useScheduleActions';
 import { GettingStarted } from './GettingStarted';
 

@@ -1,9 +1,9 @@
 import { getAgenda } from '@callboard/core/schedule';
-import { useScheduleQuery } from '../../../context/schedule';
-import { useNow } from '../../../lib/useNow';
 import { AgendaList } from '../../../components/agenda/AgendaList';
-import { NoEvents } from './NoEvents';
 import { usePageLimit } from '../../../components/agenda/usePageLimit';
+import { useScheduleQuery } from '../../../context/schedule';
+import { useNow } from '../../../hooks/useNow';
+import { NoEvents } from './NoEvents';
 
 export function UpcomingView({ personId }) {
   const now = useNow();

@@ -1,7 +1,7 @@
 import { addDays, addMonths, getDayStart, getMonthStart } from '@callboard/core/time';
 import { useState } from 'react';
 import { useEventRange } from '../../../context/agency';
-import { useToday } from '../../../lib/useNow';
+import { useToday } from '../../../hooks/useNow';
 
 /** The offline copy always holds this many past days in full. */
 export const RECENT_DAY_COUNT = 30;

@@ -1,7 +1,7 @@
 import { assignViewSlots, getPlannerBlocks } from '@callboard/core/schedule';
 import { memo, useState } from 'react';
 import { useScheduleQuery } from '../../../context/schedule';
-import { useToday } from '../../../lib/useNow';
+import { useToday } from '../../../hooks/useNow';
 import { NowLine } from './NowLine';
 import { PlannerBlock } from './PlannerBlock';
 

@@ -1,7 +1,7 @@
 import { createThemedStyles, spacing, typography } from '@callboard/ui';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { SlotSurface } from '../dated/SlotSurface';
 import { DEFAULT_START_HOUR } from '../useScheduleActions';
 

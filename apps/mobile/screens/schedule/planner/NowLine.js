@@ -1,8 +1,8 @@
 import { getMinuteOfDay } from '@callboard/core/time';
 import { createThemedStyles, radii } from '@callboard/ui';
 import { View } from 'react-native';
-import { useNow } from '../../../lib/useNow';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useNow } from '../../../hooks/useNow';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 
 export function NowLine({ metrics }) {
   const styles = useStyles();

@@ -4,7 +4,7 @@ import isEqual from 'fast-deep-equal/es6';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useScheduleQuery } from '../../../context/schedule';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { Hatching } from '../dated/Hatching';
 import { OverflowBlock } from '../dated/OverflowBlock';
 import { useEntryAppearance } from '../dated/useEntryAppearance';

@@ -8,8 +8,8 @@ import {
 import { AppText, createThemedStyles, radii, spacing, Touchable } from '@callboard/ui';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useToday } from '../../../lib/useNow';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useToday } from '../../../hooks/useNow';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { MAX_GRID_FONT_SCALE } from '../dated/gridFontScale';
 import { usePage } from '../dated/pageContext';
 

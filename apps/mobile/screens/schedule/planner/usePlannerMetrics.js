@@ -1,6 +1,6 @@
 import { spacing } from '@callboard/ui';
 import { useMemo } from 'react';
-import { usePaneWidth } from '../../../navigation/usePaneWidth';
+import { usePaneWidth } from '../../../hooks/usePaneWidth';
 import { useFontScale } from '../dated/gridFontScale';
 
 const HOUR_HEIGHT = 60;

@@ -2,8 +2,8 @@ import { formatDayKey, listDays } from '@callboard/core/time';
 import { AppText, createThemedStyles, Icon, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useToday } from '../../../lib/useNow';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
+import { useToday } from '../../../hooks/useNow';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { MAX_GRID_FONT_SCALE } from '../dated/gridFontScale';
 import { getHourTicks } from './hourTicks';
 

@@ -2,7 +2,7 @@ import { createThemedStyles } from '@callboard/ui';
 import isEqual from 'fast-deep-equal/es6';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { usePersonName } from '../../../lib/usePersonName';
+import { usePersonName } from '../../../hooks/usePersonName';
 import { ConflictBadge } from './ConflictBadge';
 import { FreeCells } from './FreeCells';
 import { PersonCell } from './PersonCell';

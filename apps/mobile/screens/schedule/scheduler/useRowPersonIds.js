@@ -1,6 +1,6 @@
 import { PERSON_KINDS } from '@callboard/core/records';
 import { useMemo } from 'react';
-import { usePeople } from '../../../lib/useRoster';
+import { usePeople } from '../../../hooks/useRoster';
 
 /** Returns the Scheduler's rows: the filtered person, or everyone by kind and then by name. */
 export function useRowPersonIds(personId) {

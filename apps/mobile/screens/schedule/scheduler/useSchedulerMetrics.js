@@ -1,6 +1,6 @@
 import { spacing, TOUCH_TARGET } from '@callboard/ui';
 import { useMemo } from 'react';
-import { usePaneWidth } from '../../../navigation/usePaneWidth';
+import { usePaneWidth } from '../../../hooks/usePaneWidth';
 import { useFontScale } from '../dated/gridFontScale';
 
 const WIDE_PANE_WIDTH = 700;

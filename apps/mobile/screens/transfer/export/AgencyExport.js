@@ -2,9 +2,9 @@ import { formatCount } from '@callboard/core/text';
 import { AppButton, AppText, Panel, SectionHeading } from '@callboard/ui';
 import { useState } from 'react';
 import { useIsOnline } from '../../../context/agency';
+import { useExports } from '../../../hooks/useExports';
+import { useTask } from '../../../hooks/useTask';
 import { OFFLINE_MESSAGE } from '../../../lib/api/ServiceError';
-import { useExports } from '../../../lib/useExports';
-import { useTask } from '../../../lib/useTask';
 
 export function AgencyExport() {
   const isOnline = useIsOnline();

@@ -13,9 +13,9 @@ import { StyleSheet } from 'react-native';
 import { FieldRow } from '../../../components/FieldRow';
 import { PersonPicker } from '../../../components/PersonPicker';
 import { useRecord } from '../../../context/agency';
-import { useExports } from '../../../lib/useExports';
-import { useToday } from '../../../lib/useNow';
-import { useTask } from '../../../lib/useTask';
+import { useExports } from '../../../hooks/useExports';
+import { useToday } from '../../../hooks/useNow';
+import { useTask } from '../../../hooks/useTask';
 
 const DEFAULT_MONTH_COUNT = 3;
 

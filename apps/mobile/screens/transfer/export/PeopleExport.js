@@ -10,10 +10,10 @@ import {
   SwitchRow,
 } from '@callboard/ui';
 import { useState } from 'react';
+import { useExports } from '../../../hooks/useExports';
+import { usePeople } from '../../../hooks/useRoster';
+import { useTask } from '../../../hooks/useTask';
 import { toOptions } from '../../../lib/toOptions';
-import { useExports } from '../../../lib/useExports';
-import { usePeople } from '../../../lib/useRoster';
-import { useTask } from '../../../lib/useTask';
 
 const KIND_OPTIONS = toOptions({ all: 'Everyone', ...PERSON_KIND_LABELS });
 

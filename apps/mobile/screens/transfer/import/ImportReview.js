@@ -3,7 +3,7 @@ import { AppButton, LoadingState, TabStrip } from '@callboard/ui';
 import { useState } from 'react';
 import { useEventTypes } from '../../../components/eventTypes/useEventTypes';
 import { Screen } from '../../../components/Screen';
-import { useLeaveGuard } from '../../../navigation/useLeaveGuard';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { FileCard } from './FileCard';
 import { formatRecordCount } from './formatRecordCount';
 import { ImportChoices } from './ImportChoices';

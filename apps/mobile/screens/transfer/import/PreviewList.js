@@ -7,8 +7,8 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { EventStatusTag } from '../../../components/EventStatusTag';
 import { useRecord, useRecords } from '../../../context/agency';
-import { useTimeFormat } from '../../../lib/useTimeFormat';
-import { useUnits } from '../../../lib/useUnits';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { useUnits } from '../../../hooks/useUnits';
 
 function PreviewRow({ title, position, lines, tag }) {
   const styles = useStyles();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useActions, useCan } from '../../../context/agency';
+import { useTask } from '../../../hooks/useTask';
 import { pickFile } from '../../../lib/files';
-import { useTask } from '../../../lib/useTask';
 
 function getErrorMessage(error) {
   if (error.name === 'ImportError') return error.message;

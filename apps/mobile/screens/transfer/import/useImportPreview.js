@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useActions, useStore, useSyncStatus } from '../../../context/agency';
-import { useTask } from '../../../lib/useTask';
+import { useTask } from '../../../hooks/useTask';
 
 const MATCHED_COLLECTIONS = ['people', 'events', 'eventTypes', 'fieldDefs'];
 

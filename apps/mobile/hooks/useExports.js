@@ -4,8 +4,8 @@ import { useSnackbar } from '@callboard/ui';
 import { useAgency, useActions, useCan, useStore } from '../context/agency';
 import { useScheduleIndex } from '../context/schedule';
 import { useServices } from '../context/services';
-import { ServiceError } from './api/ServiceError';
-import { saveFile } from './files';
+import { ServiceError } from '../lib/api/ServiceError';
+import { saveFile } from '../lib/files';
 import { useTask } from './useTask';
 
 const MIME_TYPES = {

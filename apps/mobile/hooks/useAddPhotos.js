@@ -1,8 +1,8 @@
 import { MEDIA_LIMIT_MESSAGES } from '@callboard/core/media';
 import { useSnackbar } from '@callboard/ui';
 import { useState } from 'react';
-import { useUploadQueue } from '../../context/uploads';
-import { preparePhoto } from './preparePhoto';
+import { useUploadQueue } from '../context/uploads';
+import { preparePhoto } from '../lib/media/preparePhoto';
 import { usePhotoPicker } from './usePhotoPicker';
 
 /** Picks photos and queues them for a record that has room for `remainingCount` more. */

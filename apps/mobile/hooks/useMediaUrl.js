@@ -1,13 +1,6 @@
-import { createUrlCache } from '@callboard/core/media';
 import { useEffect, useState } from 'react';
-import { useServices } from '../../context/services';
-
-const urlCaches = new WeakMap();
-
-export function getUrlCache(media) {
-  if (!urlCaches.has(media)) urlCaches.set(media, createUrlCache(media));
-  return urlCaches.get(media);
-}
+import { useServices } from '../context/services';
+import { getUrlCache } from '../lib/media/getUrlCache';
 
 /** Returns undefined while the URL loads, if it cannot be loaded, and if `mediaKey` is null. */
 export function useMediaUrl(mediaKey) {

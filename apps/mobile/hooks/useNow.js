@@ -1,4 +1,4 @@
-import { useClockStore } from './clockStore';
+import { useClockStore } from '../lib/clockStore';
 
 /** Returns the start of the current minute, in epoch ms. */
 export function useNow() {

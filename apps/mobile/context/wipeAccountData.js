@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { wipeLocalData } from '../../context/agency';
-import { deleteTemporaryFiles } from '../files';
-import { createUploadStorage } from '../media/uploadStorage';
+import { deleteTemporaryFiles } from '../lib/files';
+import { createUploadStorage } from '../lib/media/uploadStorage';
+import { wipeLocalData } from './agency';
 
 const logFailure = (error) => console.warn('Failed to wipe account data', error);
 

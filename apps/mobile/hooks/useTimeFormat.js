@@ -1,5 +1,5 @@
 import { createTimeFormat } from '@callboard/core/time';
-import { useClockStore } from './clockStore';
+import { useClockStore } from '../lib/clockStore';
 
 const formatsBySettings = new Map();
 

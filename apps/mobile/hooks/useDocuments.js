@@ -8,12 +8,12 @@ import {
 import { formatCount } from '@callboard/core/text';
 import { useConfirm, useSnackbar } from '@callboard/ui';
 import { useState } from 'react';
-import { useAgency, useStore } from '../../context/agency';
-import { useServices } from '../../context/services';
-import { useTimeFormat } from '../useTimeFormat';
-import { useUnits } from '../useUnits';
-import { loadCardPhotos } from './loadCardPhotos';
-import { outputDocument } from './outputDocument';
+import { useAgency, useStore } from '../context/agency';
+import { useServices } from '../context/services';
+import { loadCardPhotos } from '../lib/documents/loadCardPhotos';
+import { outputDocument } from '../lib/documents/outputDocument';
+import { useTimeFormat } from './useTimeFormat';
+import { useUnits } from './useUnits';
 
 /** Makes PDFs on the device. Both actions report their own failures, so they never reject. */
 export function useDocuments() {

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePane } from './paneContext';
+import { usePane } from '../context/pane';
 
 /** The width that the calling screen has. From tablet width, it is less than the window's. */
 export function usePaneWidth() {
