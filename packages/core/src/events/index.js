@@ -3,7 +3,7 @@ export * from './participants.js';
 export * from './rivalOptions.js';
 
 // Exported by name, because `export *` would build the zod schemas before their first use.
-export { durationInputSchema, formatDuration, parseDuration } from './duration.js';
+export { durationInputSchema, formatDuration } from './duration.js';
 export {
   createEventFormSchema,
   createTrimmedSchema,
@@ -15,7 +15,6 @@ export { createEventTypeFormSchema, getLeastUsedColor, sortEventTypes } from './
 export { createParticipantFormSchema, toParticipantFormValues } from './participantForm.js';
 export {
   assignSlots,
-  createSlotSchema,
   createSlotSeriesSchema,
   getSlotOffset,
   getSlotWallTime,

@@ -20,15 +20,9 @@ export {
   WRITABLE_COLLECTIONS,
 } from './recordSchemas.js';
 export {
-  createIntervalRefinement,
-  createListSchema,
-  createMapSchema,
   createRequiredTextSchema,
   createTextSchema,
   customValuesSchema,
   emailSchema,
   idSchema,
-  mediaKeySchema,
-  timeSchema,
-  typeIdSchema,
 } from './valueSchemas.js';
