@@ -24,7 +24,8 @@ function describeRecipients(participantCount, removedCount) {
   return groups.filter(Boolean).join(' and ');
 }
 
-function NoticeForm({ event, removedPersonIds = [], onlyPersonIds, onDismiss }) {
+/** With `onlyPersonIds`, it sends a reminder to those participants. */
+export function NotifyDialog({ event, removedPersonIds = [], onlyPersonIds, onDismiss }) {
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const sendNotice = useSendNotice(event.id);
@@ -78,10 +79,4 @@ function NoticeForm({ event, removedPersonIds = [], onlyPersonIds, onDismiss }) 
       {sendTask.error && isOnline ? <Callout tone="error">{sendTask.error.message}</Callout> : null}
     </AppDialog>
   );
-}
-
-/** With `onlyPersonIds`, it sends a reminder to those participants. */
-export function NotifyDialog({ visible, ...formProps }) {
-  // Mounting on open resets the message and the notice's id.
-  return visible ? <NoticeForm {...formProps} /> : null;
 }

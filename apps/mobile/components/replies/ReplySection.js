@@ -45,12 +45,13 @@ function ReplyReminder({ event, now }) {
       >
         {`${formatCount(awaitedIds.length, 'talent has', 'talents have')} not replied`}
       </Callout>
-      <NotifyDialog
-        event={event}
-        visible={isDialogOpen}
-        onlyPersonIds={awaitedIds}
-        onDismiss={() => setIsDialogOpen(false)}
-      />
+      {isDialogOpen && (
+        <NotifyDialog
+          event={event}
+          onlyPersonIds={awaitedIds}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -41,7 +41,6 @@ export function SavePrompts({ event, hasParticipants, params }) {
     return (
       <NotifyDialog
         key={event.id}
-        visible
         event={event}
         removedPersonIds={removedPersonIds}
         onDismiss={() => navigation.replaceParams({ eventId: event.id })}
@@ -52,7 +51,6 @@ export function SavePrompts({ event, hasParticipants, params }) {
   return (
     <NotifyDialog
       key={rivalEvent.id}
-      visible
       event={rivalEvent}
       removedPersonIds={rivalNotice.removedPersonIds}
       onDismiss={() => setRivalNotices(laterNotices)}
