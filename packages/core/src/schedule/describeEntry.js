@@ -1,10 +1,9 @@
 import { EVENT_STATUS_LABELS } from '../records/index.js';
 import { joinDetails } from '../text/index.js';
 import { getDayRange } from '../time/index.js';
-import { getBookingConflicts, getWorstSeverity } from './conflicts.js';
+import { getBookingConflicts, getEventConflicts, getWorstSeverity } from './conflicts.js';
 import { getParticipantInterval } from './entries.js';
-import { getEventOverview } from './eventOverview.js';
-import { formatRank } from './options.js';
+import { formatRank, getOptionRank } from './options.js';
 
 const CONFLICT_LABELS = { error: 'Conflict', warning: 'Option conflict' };
 
@@ -20,7 +19,7 @@ function describeBookOut(index, booking) {
 }
 
 function describeEvent(index, { event, personId }) {
-  const { severity, optionRank } = getEventOverview(index, event, personId);
+  const optionRank = getOptionRank(index, event, personId);
   const rankLabel = optionRank && formatRank(optionRank);
   return {
     title: event.title,
@@ -31,7 +30,7 @@ function describeEvent(index, { event, personId }) {
       event.status !== 'confirmed' && EVENT_STATUS_LABELS[event.status],
       rankLabel && `${rankLabel} option`,
     ].filter(Boolean),
-    severity,
+    severity: getWorstSeverity(getEventConflicts(index, event, personId)),
   };
 }
 

@@ -10,6 +10,7 @@ import {
 import { getMonthStart } from './months.js';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const WEEKDAY_NAMES = moment.weekdays();
 const MAX_CACHED_DAY_COUNT = 2000;
 
 const formattedDays = new Map();
@@ -37,7 +38,9 @@ export function formatDay(dayKey) {
 
 /** "Thursday 14 January 2027" */
 export function formatLongDay(dayKey) {
-  return formatDayKey(dayKey, 'dddd D MMMM YYYY');
+  // Every cell of a month grid needs this, so moment formats only the month, once.
+  const weekday = WEEKDAY_NAMES[new Date(dayKey).getUTCDay()];
+  return `${weekday} ${getDayOfMonth(dayKey)} ${formatMonth(getMonthStart(dayKey))}`;
 }
 
 /** "January 2027" */

@@ -4,8 +4,7 @@ import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper'
 import { Icon } from '../display/Icon';
 import { OverlayHost } from '../overlays/OverlayHost';
 import { fonts, typography } from './scales';
-import { ThemeContext } from './themeContext';
-import { darkTheme, lightTheme } from './themes';
+import { getTheme, ThemeContext } from './themeContext';
 
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} />,
@@ -35,7 +34,7 @@ function buildPaperTheme({ dark, colors }) {
 }
 
 export function ThemeProvider({ children }) {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const theme = getTheme(useColorScheme());
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>

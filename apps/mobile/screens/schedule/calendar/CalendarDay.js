@@ -2,11 +2,12 @@ import { formatDaySummary } from '@callboard/core/schedule';
 import { formatLongDay } from '@callboard/core/time';
 import { createThemedStyles, spacing, Touchable } from '@callboard/ui';
 import { DayNumber } from '../dated/DayNumber';
+import { NO_PAINT_LAYER } from '../dated/paintLayer';
 import { TypeMark } from './TypeMark';
 
 const MAX_MARK_COUNT = 6;
 
-/** The month grid's `dayComponent`. `marking` is the day's summary. */
+/** The month grid's `dayComponent`. `marking` is the day's summary, with a `color` on each mark. */
 export function CalendarDay({ date, state, marking, onPress }) {
   const styles = useStyles();
   const isToday = state === 'today';
@@ -23,8 +24,8 @@ export function CalendarDay({ date, state, marking, onPress }) {
         isOutsideMonth={state === 'disabled'}
         style={styles.number}
       />
-      {marking.marks.slice(0, MAX_MARK_COUNT).map(({ typeId, status }) => (
-        <TypeMark key={typeId} typeId={typeId} status={status} />
+      {marking.marks.slice(0, MAX_MARK_COUNT).map(({ typeId, color, status }) => (
+        <TypeMark key={typeId} color={color} status={status} />
       ))}
     </Touchable>
   );
@@ -32,6 +33,7 @@ export function CalendarDay({ date, state, marking, onPress }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
+    ...NO_PAINT_LAYER,
     width: '100%',
     minHeight: 74,
     flexDirection: 'row',

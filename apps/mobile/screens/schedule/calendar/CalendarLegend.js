@@ -3,14 +3,16 @@ import { AppText, spacing } from '@callboard/ui';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../../context/agency';
+import { useEventType } from '../../../hooks/useEventType';
 import { TypeMark } from './TypeMark';
 
 const MARKED_STATUSES = ['draft', 'done', 'cancelled'];
 
 function LegendItem({ label, typeId, status }) {
+  const { tint } = useEventType(typeId);
   return (
     <View style={styles.item}>
-      <TypeMark typeId={typeId} status={status} />
+      <TypeMark color={tint.solid} status={status} />
       <AppText variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </AppText>

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { DateToolbar } from '../dated/DateToolbar';
 import { WeekdayRow } from '../dated/MonthGrid';
-import { PageContext } from '../dated/pageContext';
+import { PageProvider } from '../dated/pageContext';
 import { PageStack } from '../dated/PageStack';
 import { RangeNotice } from '../dated/RangeNotice';
 import { SwipeArea } from '../dated/SwipeArea';
@@ -39,9 +39,9 @@ const CalendarLayout = memo(function CalendarLayout({ personId, dayNavigation, o
 export function CalendarView({ day, personId, onDayChange, onOpenDay }) {
   const dayNavigation = useDayNavigation(day, addMonths, onDayChange);
   return (
-    <PageContext value={getMonthStart(day)}>
+    <PageProvider page={getMonthStart(day)}>
       <CalendarLayout personId={personId} dayNavigation={dayNavigation} onOpenDay={onOpenDay} />
-    </PageContext>
+    </PageProvider>
   );
 }
 

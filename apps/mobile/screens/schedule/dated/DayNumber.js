@@ -1,6 +1,7 @@
 import { createThemedStyles, fonts, radii, spacing } from '@callboard/ui';
 import { Text, View } from 'react-native';
 import { MAX_GRID_FONT_SCALE } from './gridFontScale';
+import { NO_PAINT_LAYER } from './paintLayer';
 
 const DISC_SIZE = 36;
 
@@ -37,6 +38,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   todayDisc: { backgroundColor: colors.primary },
   number: {
+    ...NO_PAINT_LAYER,
     fontFamily: fonts.semibold,
     fontSize: 16,
     lineHeight: 20,

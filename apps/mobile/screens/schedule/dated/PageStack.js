@@ -27,7 +27,7 @@ function showPage({ slots, visiblePage }, page) {
 }
 
 /**
- * Shows the page of PageContext, and after a pause renders its two neighbours hidden, so that turning
+ * Shows the page of PageProvider, and after a pause renders its two neighbours hidden, so that turning
  * to one only changes an opacity. `shiftPage(page, step)` must be stable.
  */
 export function PageStack({ shiftPage, renderPage, pageStyle }) {
@@ -65,12 +65,9 @@ export function PageStack({ shiftPage, renderPage, pageStyle }) {
 const styles = StyleSheet.create({
   // Without this hint, a browser does not paint a transparent page ahead.
   page: Platform.select({ web: { willChange: 'opacity' }, default: {} }),
-  hiddenPage: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    opacity: 0,
-    ...Platform.select({ native: { pointerEvents: 'none' } }),
-  },
+  hiddenPage: Platform.select({
+    // A change of `position` would make a browser discard the painted page.
+    web: { opacity: 0, flexBasis: 0 },
+    default: { opacity: 0, position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  }),
 });

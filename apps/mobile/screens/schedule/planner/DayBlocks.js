@@ -5,11 +5,14 @@ import { useToday } from '../../../hooks/useNow';
 import { NowLine } from './NowLine';
 import { PlannerBlock } from './PlannerBlock';
 
-/** Returns a React key for each of `ids`. A new id takes the key of a removed one, and so its views. */
-function useRecycledKeys(ids) {
+const getBlockId = (block) => block.items[0].entry.id;
+
+/** Returns `(block) => key`. A new block takes the key of a removed one, and so reuses its views. */
+function useRecycledKeys(blocks) {
+  const ids = blocks.map(getBlockId);
   const [slots, setSlots] = useState(ids);
   if (ids.some((id) => !slots.includes(id))) setSlots(assignViewSlots(slots, ids));
-  return ids.map((id) => slots.indexOf(id));
+  return (block) => slots.indexOf(getBlockId(block));
 }
 
 export const DayBlocks = memo(function DayBlocks({ dayKey, personId, metrics, actions }) {
@@ -19,11 +22,18 @@ export const DayBlocks = memo(function DayBlocks({ dayKey, personId, metrics, ac
     (index) => getPlannerBlocks(index, { dayKey, personId, maxLaneCount, minMinutes }),
     [dayKey, personId, maxLaneCount, minMinutes],
   );
-  const keys = useRecycledKeys(blocks.map((block) => block.items[0].entry.id));
+  // The two kinds of block have different views, so each recycles its own keys.
+  const getEntryKey = useRecycledKeys(blocks.filter((block) => !block.isOverflow));
+  const getOverflowKey = useRecycledKeys(blocks.filter((block) => block.isOverflow));
   return (
     <>
-      {blocks.map((block, blockIndex) => (
-        <PlannerBlock key={keys[blockIndex]} block={block} metrics={metrics} actions={actions} />
+      {blocks.map((block) => (
+        <PlannerBlock
+          key={block.isOverflow ? `overflow ${getOverflowKey(block)}` : getEntryKey(block)}
+          block={block}
+          metrics={metrics}
+          actions={actions}
+        />
       ))}
       {dayKey === today && <NowLine metrics={metrics} />}
     </>

@@ -2,6 +2,7 @@ import { createThemedStyles, spacing, typography } from '@callboard/ui';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { NO_PAINT_LAYER } from '../dated/paintLayer';
 import { SlotSurface } from '../dated/SlotSurface';
 import { DEFAULT_START_HOUR } from '../useScheduleActions';
 
@@ -52,7 +53,13 @@ export const HourGrid = memo(function HourGrid({ personId, metrics, actions }) {
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  band: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.line },
+  band: {
+    ...NO_PAINT_LAYER,
+    flex: 1,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
   labels: {
     ...typography.small,
     position: 'absolute',

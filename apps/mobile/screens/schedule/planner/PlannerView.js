@@ -4,7 +4,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScheduleIndex } from '../../../context/schedule';
 import { DateToolbar } from '../dated/DateToolbar';
-import { PageContext } from '../dated/pageContext';
+import { PageProvider } from '../dated/pageContext';
 import { PageStack } from '../dated/PageStack';
 import { RangeNotice } from '../dated/RangeNotice';
 import { useBlockActions } from '../dated/useBlockActions';
@@ -31,7 +31,7 @@ const PlannerLayout = memo(function PlannerLayout({ personId, dayNavigation }) {
       <DateToolbar formatTitle={formatDay} pageName="day" dayNavigation={dayNavigation} />
       <WeekStrip onSelect={dayNavigation.showDay} />
       <RangeNotice getRange={getPageRange} />
-      <View>
+      <View style={styles.allDayRows}>
         <PageStack
           key={personId}
           shiftPage={addDays}
@@ -54,12 +54,13 @@ const PlannerLayout = memo(function PlannerLayout({ personId, dayNavigation }) {
 export function PlannerView({ day, personId, onDayChange }) {
   const dayNavigation = useDayNavigation(day, addDays, onDayChange);
   return (
-    <PageContext value={day}>
+    <PageProvider page={day}>
       <PlannerLayout personId={personId} dayNavigation={dayNavigation} />
-    </PageContext>
+    </PageProvider>
   );
 }
 
 const styles = StyleSheet.create({
+  allDayRows: { overflow: 'hidden' },
   blocks: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });

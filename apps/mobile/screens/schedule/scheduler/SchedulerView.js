@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { usePageLimit } from '../../../components/agenda/usePageLimit';
 import { usePreference } from '../../../context/preferences';
 import { DateToolbar } from '../dated/DateToolbar';
-import { PageContext } from '../dated/pageContext';
+import { PageProvider } from '../dated/pageContext';
 import { PageStack } from '../dated/PageStack';
 import { RangeNotice } from '../dated/RangeNotice';
 import { useBlockActions } from '../dated/useBlockActions';
@@ -79,7 +79,7 @@ export function SchedulerView({ day, personId, onDayChange }) {
   const shiftSpan = useCallback((dayKey, step) => addDays(dayKey, step * dayCount), [dayCount]);
   const dayNavigation = useDayNavigation(day, shiftSpan, onDayChange);
   return (
-    <PageContext value={day}>
+    <PageProvider page={day}>
       <SchedulerLayout
         personId={personId}
         dayCount={dayCount}
@@ -87,7 +87,7 @@ export function SchedulerView({ day, personId, onDayChange }) {
         shiftSpan={shiftSpan}
         dayNavigation={dayNavigation}
       />
-    </PageContext>
+    </PageProvider>
   );
 }
 
