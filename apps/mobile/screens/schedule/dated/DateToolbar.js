@@ -67,9 +67,18 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     padding: spacing.xs,
+    // The gutter of a wrapped line. The pager's arrow has its own padding.
+    paddingLeft: spacing.md,
   },
   // The width is independent of the title, so that "Next" stays under the thumb between pages.
-  pager: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 170, maxWidth: 240 },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexBasis: 170,
+    maxWidth: 240,
+    marginLeft: -spacing.sm,
+  },
   titleButton: {
     flex: 1,
     flexDirection: 'row',
