@@ -7,6 +7,7 @@ import { useScheduleQuery } from '../../../context/schedule';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { Hatching } from '../dated/Hatching';
 import { OverflowBlock } from '../dated/OverflowBlock';
+import { CLIPPED_OVERFLOW } from '../dated/paintLayer';
 import { useEntryAppearance } from '../dated/useEntryAppearance';
 import { BlockTitle } from './BlockTitle';
 
@@ -80,7 +81,7 @@ export const PlannerBlock = memo(function PlannerBlock({ block, metrics, actions
 
 const styles = StyleSheet.create({
   block: {
-    overflow: 'hidden',
+    overflow: CLIPPED_OVERFLOW,
     paddingVertical: spacing.xs,
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,

@@ -4,6 +4,7 @@ import { AppText, Icon, radii, spacing, Touchable, useAppTheme } from '@callboar
 import { StyleSheet, View } from 'react-native';
 import { Hatching } from '../dated/Hatching';
 import { OverflowBlock } from '../dated/OverflowBlock';
+import { CLIPPED_OVERFLOW, NO_PAINT_LAYER } from '../dated/paintLayer';
 import { useEntryAppearance } from '../dated/useEntryAppearance';
 
 const MIN_FULL_TITLE_WIDTH = 80;
@@ -40,6 +41,7 @@ function EventLabel({ appearance, isNarrow }) {
       numberOfLines={1}
       style={[
         styles.block,
+        styles.eventLabel,
         rankLabel && styles.option,
         status === 'cancelled' && styles.cancelled,
         colorStyle,
@@ -100,11 +102,12 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xxs,
   },
   block: {
-    overflow: 'hidden',
+    overflow: CLIPPED_OVERFLOW,
     paddingVertical: 10,
     paddingLeft: spacing.xs,
     borderRadius: radii.sm,
   },
+  eventLabel: { ...NO_PAINT_LAYER },
   option: { paddingVertical: 8.5, borderWidth: 1.5, borderStyle: 'dashed' },
   cancelled: { textDecorationLine: 'line-through' },
 });
