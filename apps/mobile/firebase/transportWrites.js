@@ -10,7 +10,7 @@ import {
   Timestamp,
 } from 'firebase/firestore';
 
-const FIELD_VALUES = {
+export const FIELD_VALUES = {
   arrayRemove,
   arrayUnion,
   deleteField,

@@ -2,32 +2,19 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after } from 'node:test';
 import { buildDirectWrite } from '@callboard/core/operations';
+import { FIELD_VALUES } from '@callboard/mobile/firebase/transportWrites.js';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import {
-  arrayRemove,
-  arrayUnion,
   collection,
-  deleteField,
   doc,
   getDocsFromServer,
-  increment,
   query,
   runTransaction,
   serverTimestamp,
   setLogLevel,
-  Timestamp,
   getDocFromServer,
 } from 'firebase/firestore';
 import { projectId } from '../../functions/support/index.js';
-
-const FIELD_VALUES = {
-  arrayRemove,
-  arrayUnion,
-  deleteField,
-  increment,
-  serverTimestamp,
-  toTimestamp: Timestamp.fromMillis,
-};
 
 // The SDK logs a warning for every expected denial.
 setLogLevel('error');
