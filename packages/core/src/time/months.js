@@ -1,5 +1,7 @@
 import moment from 'moment';
-import { countDaysBetween, getWeekStart } from './dayKeys.js';
+import { addDays, countDaysBetween, getWeekStart } from './dayKeys.js';
+
+const MAX_MONTH_DAY_COUNT = 31;
 
 export function getMonthStart(dayKey) {
   return `${dayKey.slice(0, 8)}01`;
@@ -14,6 +16,7 @@ export function addMonths(dayKey, monthCount) {
 export function getMonthGridRange(dayKey, firstWeekday) {
   const monthStart = getMonthStart(dayKey);
   const firstDay = getWeekStart(monthStart, firstWeekday);
-  const weekCount = Math.ceil(countDaysBetween(firstDay, addMonths(monthStart, 1)) / 7);
+  const nextMonthStart = getMonthStart(addDays(monthStart, MAX_MONTH_DAY_COUNT));
+  const weekCount = Math.ceil(countDaysBetween(firstDay, nextMonthStart) / 7);
   return { firstDay, dayCount: weekCount * 7 };
 }
