@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after } from 'node:test';
 import { buildDirectWrite } from '@callboard/core/operations';
-import { FIELD_VALUES } from '@callboard/mobile/firebase/transportWrites.js';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -14,6 +13,7 @@ import {
   setLogLevel,
   getDocFromServer,
 } from 'firebase/firestore';
+import { FIELD_VALUES } from '../../../apps/mobile/firebase/transportWrites.js';
 import { projectId } from '../../functions/support/index.js';
 
 // The SDK logs a warning for every expected denial.
