@@ -1,4 +1,4 @@
-import { expect, signIn, test } from './support/index.js';
+import { createTestAgency, expect, signIn, test } from './support/index.js';
 
 test('Layout: a long e-mail address stays inside a 320 px screen', async ({ page, agency }) => {
   const email = 'aleksandra.konstantinopolskaya@internationalmodels.example.com';
@@ -18,4 +18,17 @@ test('Layout: a list marks the row that is open beside it', async ({ page, agenc
   await page.getByRole('button', { name: /^Amara Okafor/ }).click();
 
   await expect(page.locator('[aria-current]')).toContainText('Amara Okafor');
+});
+
+test('Layout: Home shows the whole of a three-word agency name', async ({ page }) => {
+  const name = 'Maison Lumen Models';
+  const agency = await createTestAgency({ name });
+
+  await signIn(page, agency.admin);
+
+  const overflow = await page.getByRole('heading', { name }).evaluate((heading) => ({
+    width: heading.scrollWidth - heading.clientWidth,
+    height: heading.scrollHeight - heading.clientHeight,
+  }));
+  expect(overflow).toEqual({ width: 0, height: 0 });
 });

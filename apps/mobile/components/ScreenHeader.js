@@ -4,6 +4,9 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePane } from '../context/pane';
 
+// A longer agency name needs smaller type to fit beside Home's actions.
+const MAX_DISPLAY_TITLE_LENGTH = 12;
+
 export function ScreenHeader({ title, actions }) {
   // Undefined for a screen that is drawn outside the navigator.
   const navigation = useContext(NavigationContext);
@@ -14,9 +17,9 @@ export function ScreenHeader({ title, actions }) {
       <AppText
         role="heading"
         aria-level={1}
-        variant={isRoot ? 'display' : 'heading'}
+        variant={isRoot && title.length <= MAX_DISPLAY_TITLE_LENGTH ? 'display' : 'heading'}
         color={isRoot ? 'primary' : 'text'}
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.4}
         style={styles.title}
       >
