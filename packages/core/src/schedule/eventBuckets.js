@@ -4,6 +4,8 @@ import { compareEntries, createEventBooking, createEventEntry } from './entries.
 
 // Beyond this many days, one person's events are found without grouping each day by person.
 const MAX_GROUPED_DAY_COUNT = 14;
+// Covers the Scheduler's three mounted 7-day pages, plus events that extend beyond them.
+const MAX_GROUPED_BUCKET_COUNT = 32;
 
 const getDayNumber = (time) => Math.floor(time / DAY_MS);
 
@@ -17,6 +19,10 @@ class DayBucket {
 
   invalidate() {
     this.sortedEntries = null;
+    this.clearGrouping();
+  }
+
+  clearGrouping() {
     this.eventsByPerson = null;
   }
 
@@ -71,6 +77,7 @@ function groupEventsByPerson(entries) {
 export function createEventBuckets(events) {
   const entriesById = new Map();
   const buckets = new Map();
+  const groupedBuckets = new Set();
 
   function removeEntry(entry) {
     entriesById.delete(entry.id);
@@ -117,6 +124,17 @@ export function createEventBuckets(events) {
     );
   }
 
+  /** Groups `bucket` by person, and evicts the oldest grouping beyond MAX_GROUPED_BUCKET_COUNT. */
+  function getGroupedPersonEvents(bucket, personId) {
+    groupedBuckets.add(bucket);
+    if (groupedBuckets.size > MAX_GROUPED_BUCKET_COUNT) {
+      const [oldestBucket] = groupedBuckets;
+      groupedBuckets.delete(oldestBucket);
+      oldestBucket.clearGrouping();
+    }
+    return bucket.getPersonEvents(personId);
+  }
+
   /** Runs for each participant of each visible event, so it avoids intermediate arrays. */
   function getBookings(interval, personId) {
     const bookings = [];
@@ -124,7 +142,7 @@ export function createEventBuckets(events) {
     for (const bucket of getBuckets(interval)) {
       const personEvents = isLongInterval
         ? bucket.filterPersonEvents(personId)
-        : bucket.getPersonEvents(personId);
+        : getGroupedPersonEvents(bucket, personId);
       for (const event of personEvents) {
         const booking = createEventBooking(event, personId);
         if (bucket.isFirstBucketOf(booking, interval)) bookings.push(booking);
