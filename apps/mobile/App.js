@@ -6,6 +6,8 @@ import { createFunctionCaller } from './firebase/createFunctionCaller';
 import { createPushSettings } from './firebase/createPushSettings';
 import { createFirebaseTransport } from './firebase/transport';
 import { createApi } from './lib/api/createApi';
+// Defines background tasks, which Android runs without rendering the app.
+import './lib/push/tokenRevocation';
 
 // AppFrame hides the splash screen, but its module is not evaluated before the first render.
 preventAutoHideAsync();

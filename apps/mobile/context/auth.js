@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { stopNotifications } from '../lib/push/systemNotifications';
+import { cancelPushTokenRevocation, revokePushToken } from '../lib/push/tokenRevocation';
 import { createSession } from '../lib/session/createSession';
 import { useServices } from './services';
 import { wipeAccountData } from './wipeAccountData';
@@ -29,14 +29,13 @@ export function AuthProvider({ children }) {
     if (state.ending) wipeAccountData(state.ending).finally(session.finishSignOut);
   }, [session, state.ending]);
 
-  // Android needs a connection to invalidate its push token, so each signed-out start repeats this.
-  const isSignedOut = state.isLoaded && !state.user;
+  const { isLoaded } = state;
+  const isMember = Boolean(state.user?.agencyId);
   useEffect(() => {
-    if (isSignedOut)
-      stopNotifications().catch((error) =>
-        console.warn('Failed to invalidate the push token', error),
-      );
-  }, [isSignedOut]);
+    if (!isLoaded) return;
+    if (isMember) cancelPushTokenRevocation();
+    else revokePushToken();
+  }, [isLoaded, isMember]);
 
   const auth = useMemo(() => ({ ...state, ...session.actions }), [session, state]);
   return <AuthContext value={auth}>{children}</AuthContext>;

@@ -52,4 +52,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   unregisterForNotificationsAsync: jest.fn(async () => {}),
   dismissAllNotificationsAsync: jest.fn(async () => {}),
+  ...require('./memoryTasks').createTaskScheduler('push'),
 }));
+
+jest.mock('expo-task-manager', () => require('./memoryTasks').taskManager);
+jest.mock('expo-background-task', () => require('./memoryTasks').createTaskScheduler('interval'));

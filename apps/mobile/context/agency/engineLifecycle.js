@@ -1,10 +1,7 @@
 import { wipeUserStorage } from '@callboard/sync';
-import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
+import { subscribeToNetwork } from '../../lib/network';
 import { storage } from '../../lib/storage';
-
-// The reachability check calls a Google address, and the engine has its own connection state.
-NetInfo.configure({ reachabilityShouldRun: () => false });
 
 const userIdsByEngine = new Map();
 
@@ -12,10 +9,7 @@ const userIdsByEngine = new Map();
 export function runEngine(engine, userId) {
   userIdsByEngine.set(engine, userId);
   engine.start();
-  // `isConnected` is null while the state is unknown.
-  const removeNetworkListener = NetInfo.addEventListener(({ isConnected }) =>
-    engine.setHasNetwork(isConnected !== false),
-  );
+  const removeNetworkListener = subscribeToNetwork(engine.setHasNetwork);
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') engine.actions.reconnect();
   });

@@ -40,9 +40,9 @@ export function subscribeToNotifications(onOpenEvent) {
 }
 
 /** Invalidates the token on the device too, since a sign-out while offline cannot reach the server. */
-export function stopNotifications() {
-  return Promise.all([
-    Notifications.unregisterForNotificationsAsync(),
-    Notifications.dismissAllNotificationsAsync(),
-  ]);
+export async function stopNotifications() {
+  await Notifications.dismissAllNotificationsAsync();
+  await Notifications.unregisterForNotificationsAsync();
+  // Pushes that were queued while the device was offline can arrive during the call above.
+  await Notifications.dismissAllNotificationsAsync();
 }
