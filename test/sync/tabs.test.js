@@ -87,3 +87,14 @@ test('the second tab sends the queue and stores the copy after the leader closes
   assert.deepEqual(listTitles(reopened), ['First tab']);
   assert.equal(reopened.getStatus().pendingCount, 0);
 });
+
+test("a second tab's unsent edit to an older event shows after a restart", async () => {
+  const { network, leader, follower, addEvent, startEngine, waitUntilIdle } = await openTwoTabs();
+  const { id, start, end } = addEvent(-200);
+  await follower.actions.loadEventRange(start, end);
+  network.setOnline(false);
+  await editEvent(follower, id, { title: 'Second tab' });
+  await waitUntilIdle();
+  await Promise.all([leader.stop(), follower.stop()]);
+  assert.deepEqual(listTitles(await startEngine()), ['Day 1', 'Second tab']);
+});

@@ -34,6 +34,7 @@ export function createSyncEngine({
 
   function handleChange() {
     if (scope.isClosed) return;
+    context.baseRecordCache.dropForbiddenRecords();
     status.publishStatus();
     settler.scheduleCheck();
     if (!isLeader) return;

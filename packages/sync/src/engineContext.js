@@ -3,6 +3,7 @@ import { createCopyWriter } from './copy/copyWriter.js';
 import { createOfflineCopy } from './copy/offlineCopy.js';
 import { createReplicator } from './copy/replicator.js';
 import { createShardStorage } from './copy/shardStorage.js';
+import { createBaseRecordCache } from './queue/baseRecordCache.js';
 import { createQueueState } from './queue/queueState.js';
 import { createSender } from './queue/sender.js';
 import { createSettler } from './queue/settler.js';
@@ -24,6 +25,7 @@ export function createEngineContext({ storage, ...options }) {
   context.store = createRecordStore(context.queueState.applyOverlay);
   context.copy = createOfflineCopy(context.store);
   context.shardStorage = createShardStorage(context);
+  context.baseRecordCache = createBaseRecordCache(context);
   context.writeQueue = createWriteQueue(context);
   context.copyWriter = createCopyWriter(context);
   context.replicator = createReplicator(context);

@@ -47,13 +47,13 @@ export function createEngineFixture() {
   }
 
   /** Adds an event that was last changed a day ago. */
-  function addEvent(dayOffset, values) {
+  function addEvent(dayOffset, values, metadata) {
     const start = clock.now() + dayOffset * DAY_MS;
     const defaults = { title: `Day ${dayOffset}`, typeId: 'shoot', start, end: start + HOUR_MS };
     return server.addRecord(
       'events',
       { ...defaults, ...values },
-      { updatedAt: clock.now() - DAY_MS },
+      { updatedAt: clock.now() - DAY_MS, ...metadata },
     );
   }
 

@@ -48,6 +48,8 @@ export function createCopyWriter(context) {
     const wholeShardNames = new Set(replicas.flatMap(getWholeShardNames));
     const isWhole = (shard) => wholeShardNames.has(getShardName(shard));
 
+    // First, because a shard that has left the window can hold a record with unsent edits.
+    await writeQueue.writeBaseRecords();
     await shardStorage.removeShards(shardStorage.listShards().filter((shard) => !isWhole(shard)));
     for (const replica of replicas) {
       const sourceKey = replica.source.key;

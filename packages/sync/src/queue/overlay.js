@@ -9,6 +9,8 @@ export function createOverlay({ identity, onSettled }) {
   const entriesByRecord = new Map();
   // Ids of operations that a snapshot has shown to be processed before their result arrived.
   const processedIds = new Set();
+  // `{ collection, record }` by record key: the last known server record beneath the operations.
+  const baseRecords = new Map();
 
   function setEntry(entry) {
     const { operation } = entry;
@@ -19,7 +21,10 @@ export function createOverlay({ identity, onSettled }) {
     const recordKey = getRecordKey(operation);
     const entries = entriesByRecord.get(recordKey);
     processedIds.delete(operation.id);
-    if (entries?.delete(operation.id) && entries.size === 0) entriesByRecord.delete(recordKey);
+    if (entries?.delete(operation.id) && entries.size === 0) {
+      entriesByRecord.delete(recordKey);
+      baseRecords.delete(recordKey);
+    }
   }
 
   function getEntries(collection, recordId) {
@@ -29,10 +34,14 @@ export function createOverlay({ identity, onSettled }) {
   function applyOverlay(collection, recordId, serverRecord) {
     if (entriesByRecord.size === 0) return serverRecord;
     const entries = getEntries(collection, recordId);
+    if (entries.length === 0) return serverRecord;
+    const recordKey = getRecordKey({ collection, recordId });
+    if (serverRecord) baseRecords.set(recordKey, { collection, record: serverRecord });
+    const baseRecord = baseRecords.get(recordKey)?.record;
     const lastProcessedIndex = entries.findIndex(
-      ({ operation }) => operation.id === serverRecord?.lastOperationId,
+      ({ operation }) => operation.id === baseRecord?.lastOperationId,
     );
-    let record = serverRecord;
+    let record = baseRecord;
     entries.forEach((entry, index) => {
       const { operation, state, revision, queuedAt } = entry;
       if (index <= lastProcessedIndex) processedIds.add(operation.id);
@@ -44,5 +53,5 @@ export function createOverlay({ identity, onSettled }) {
     return record;
   }
 
-  return { setEntry, removeEntry, getEntries, applyOverlay };
+  return { setEntry, removeEntry, getEntries, applyOverlay, baseRecords };
 }

@@ -53,6 +53,8 @@ export function createQueueState({ identity, refreshRecords, onChange }) {
 
   return {
     applyOverlay: overlay.applyOverlay,
+    baseRecords: overlay.baseRecords,
+    hasOverlay: (collection, recordId) => overlay.getEntries(collection, recordId).length > 0,
     getVersion: () => version,
     getEntry: (operationId) => entriesById.get(operationId),
     /** Iterates over the entries in `state`, in the order in which they entered it. */

@@ -19,7 +19,8 @@ function createRetryDraft({ operation, label, firstOperationId = operation.id, r
 }
 
 /** Changes the queue: first in storage, then in memory, then in the account's other tabs. */
-export function createWriteQueue({ queueState, storage, shardStorage, tabs, clock }) {
+export function createWriteQueue(context) {
+  const { queueState, baseRecordCache, storage, shardStorage, tabs, clock } = context;
   const runExclusive = createMutex();
   const refusalEmitter = createEmitter();
   let lastSequence = 0;
@@ -34,11 +35,12 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
     if (refusedEntries.length > 0) refusalEmitter.emit(refusedEntries);
   }
 
-  function publishEntries(entries, removedEntries = []) {
+  function publishEntries(entries, { removedEntries = [], baseRecords = [] } = {}) {
     const removedIds = getOperationIds(removedEntries);
-    tabs.postMessage({ entries, removedIds });
+    tabs.postMessage({ entries, removedIds, baseRecords });
     queueState.removeEntries(removedIds);
     adoptEntries(entries);
+    baseRecordCache.adoptRecords(baseRecords);
     announceRefusals(entries);
   }
 
@@ -60,7 +62,10 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
 
   /** Brings memory in line with storage, which another tab may have changed. */
   async function loadEntries() {
-    const storedEntries = await readEntries(storage);
+    const [storedEntries, baseRecords] = await Promise.all([
+      readEntries(storage),
+      baseRecordCache.readRecords(),
+    ]);
     const storedIds = new Set(getOperationIds(storedEntries));
     const refusedIds = getOperationIds([...queueState.getEntries('refused')]);
     queueState.removeEntries(refusedIds.filter((id) => !storedIds.has(id)));
@@ -70,6 +75,7 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
         return knownState !== state && knownState !== 'applied' && knownState !== 'settled';
       }),
     );
+    baseRecordCache.adoptRecords(baseRecords);
   }
 
   /** `getDrafts()` returns `[{ operation, label }]`. It runs after all earlier changes to the queue. */
@@ -82,7 +88,7 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
       await deleteEntries(storage, entries);
       throw error;
     }
-    publishEntries(entries);
+    publishEntries(entries, { baseRecords: await baseRecordCache.addRecords(entries) });
   }
 
   // An acknowledgement is not stored: after a restart the operation is resent and finds its receipt.
@@ -121,7 +127,9 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
         storedEntries.push(entry);
       }
     } finally {
-      publishEntries(storedEntries, refusedEntries.slice(0, storedEntries.length));
+      publishEntries(storedEntries, {
+        removedEntries: refusedEntries.slice(0, storedEntries.length),
+      });
     }
   }
 
@@ -129,10 +137,10 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
     // Dependents go first, so that an interruption leaves none without its create.
     const entries = getRefusedEntries(operationIds).reverse();
     await deleteEntries(storage, entries);
-    publishEntries([], entries);
+    publishEntries([], { removedEntries: entries });
   }
 
-  function receiveMessage({ entries, removedIds }) {
+  function receiveMessage({ entries, removedIds, baseRecords = [] }) {
     queueState.removeEntries(removedIds);
     adoptEntries(
       entries.filter(
@@ -140,6 +148,7 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
           state !== 'applied' || queueState.getEntry(operation.id)?.state === 'pending',
       ),
     );
+    baseRecordCache.adoptRecords(baseRecords);
     announceRefusals(entries);
   }
 
@@ -150,6 +159,7 @@ export function createWriteQueue({ queueState, storage, shardStorage, tabs, cloc
     appendOperations: makeExclusive(appendOperations),
     recordResults: makeExclusive(recordResults),
     removeSettledEntries: makeExclusive(removeSettledEntries),
+    writeBaseRecords: makeExclusive(baseRecordCache.writeRecords),
     retryOperations: makeExclusive(retryOperations),
     discardOperations: makeExclusive(discardOperations),
     receiveMessage: makeExclusive(receiveMessage),
