@@ -1,4 +1,4 @@
-import { addDays, createAllDayInterval, formatDayKey } from '@callboard/core/time';
+import { addDays, createAllDayInterval, formatShortDay } from '@callboard/core/time';
 import { spacing, ToggleChip } from '@callboard/ui';
 import isEqual from 'fast-deep-equal';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -37,7 +37,7 @@ export function QuickFilters({ criteria, onChange }) {
           <ToggleChip
             key={dayKey}
             role="radio"
-            label={dayKey === today ? 'Today' : formatDayKey(dayKey, 'ddd D')}
+            label={dayKey === today ? 'Today' : formatShortDay(dayKey)}
             selected={isEqual(criteria.interval, createAllDayInterval(dayKey))}
             onPress={() => onChange({ interval: createAllDayInterval(dayKey) })}
           />

@@ -3,7 +3,7 @@ import { listCustomValues, selectFieldDefs } from '../customFields/index.js';
 import { EVENT_STATUS_LABELS } from '../records/index.js';
 import { getParticipantInterval } from '../schedule/index.js';
 import { foldText } from '../text/index.js';
-import { formatDayKey, formatLongDay, getLocalInterval, getUtcDayKey } from '../time/index.js';
+import { formatShortDay, formatLongDay, getLocalInterval, getUtcDayKey } from '../time/index.js';
 import { getZoneCity, isTimeZone, toWallTime } from '../zones/index.js';
 
 const GROUP_HEADINGS = { talent: 'Talent', client: 'Client', staff: 'Agency', other: 'Team' };
@@ -59,7 +59,7 @@ export function buildCallSheet({
 
   function formatCallTime(interval) {
     if (days.length === 1) return formatTimes(interval);
-    const dayNames = getDays(interval).map((day) => formatDayKey(day, 'ddd D'));
+    const dayNames = getDays(interval).map(formatShortDay);
     return `${dayNames.join(' – ')}\n${formatTimes(interval)}`;
   }
 

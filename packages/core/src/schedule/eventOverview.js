@@ -1,4 +1,4 @@
-import { countDaysBetween, formatDayKey, getDayRange } from '../time/index.js';
+import { countDaysBetween, formatDayAndMonth, getDayRange } from '../time/index.js';
 import { getEventConflicts, getWorstSeverity } from './conflicts.js';
 import { getSlotInterval } from './entries.js';
 import { getOptionRank } from './options.js';
@@ -19,7 +19,7 @@ export function getCardTimes(interval, dayKey, { formatTime }) {
   const { start, end, allDay } = interval;
   const { firstDay, lastDay } = getDayRange(interval);
   const dayCount = countDaysBetween(firstDay, lastDay) + 1;
-  const dateLines = dayKey ? [] : [formatDayKey(firstDay, 'D MMM')];
+  const dateLines = dayKey ? [] : [formatDayAndMonth(firstDay)];
   const startText = allDay ? 'All day' : formatTime(start);
 
   if (dayCount === 1) return [...dateLines, startText, ...(allDay ? [] : [formatTime(end)])];

@@ -52,8 +52,11 @@ export function getDayOfMonth(dayKey) {
   return Number(dayKey.slice(8));
 }
 
-/** `firstWeekday` is 0 for Sunday through 6 for Saturday. */
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(dayKey) {
+  return new Date(dayKey).getUTCDay();
+}
+
 export function getWeekStart(dayKey, firstWeekday) {
-  const weekday = new Date(dayKey).getUTCDay();
-  return addDays(dayKey, -((weekday - firstWeekday + 7) % 7));
+  return addDays(dayKey, -((getWeekday(dayKey) - firstWeekday + 7) % 7));
 }

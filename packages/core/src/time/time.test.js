@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import moment from 'moment';
 import assert from 'node:assert/strict';
 import { beforeEach, mock, test } from 'node:test';
 import {
@@ -8,7 +9,10 @@ import {
   createTimeFormat,
   formatDay,
   formatDayRange,
+  formatFullDate,
+  formatLongDay,
   formatRelativeDay,
+  formatShortDay,
   getDayKey,
   getDayRange,
   getDayStart,
@@ -130,3 +134,20 @@ test('the 12-hour clock calls midnight 12 AM and noon 12 PM', () => {
   const { formatHour } = createTimeFormat({ uses24HourClock: false });
   assert.deepEqual([0, 11, 12, 23].map(formatHour), ['12 AM', '11 AM', '12 PM', '11 PM']);
 });
+
+for (const [formatDayKey, pattern] of [
+  [formatShortDay, 'ddd D'],
+  [formatFullDate, 'D MMM YYYY'],
+  [formatLongDay, 'dddd D MMMM YYYY'],
+]) {
+  test(`${formatDayKey.name} matches moment's "${pattern}" in every time zone`, () => {
+    const dayKeys = fc.integer({ min: 0, max: 80_000 }).map((day) => addDays('1900-01-01', day));
+    fc.assert(
+      fc.property(dayKeys, fc.constantFrom(...TIME_ZONES), (dayKey, timeZone) => {
+        process.env.TZ = timeZone;
+        assert.equal(formatDayKey(dayKey), moment.utc(dayKey).format(pattern));
+      }),
+      { seed: 1 },
+    );
+  });
+}

@@ -1,71 +1,79 @@
 import moment from 'moment';
 import { toWallTime } from '../zones/index.js';
-import {
-  countDaysBetween,
-  getDayKey,
-  getDayOfMonth,
-  getUtcDayKey,
-  getUtcDayStart,
-} from './dayKeys.js';
+import { countDaysBetween, getDayKey, getDayOfMonth, getUtcDayKey, getWeekday } from './dayKeys.js';
 import { getMonthStart } from './months.js';
 
-const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+// Every cell and block formats a date, so these look up moment's names instead of parsing a pattern.
 const WEEKDAY_NAMES = moment.weekdays();
-const MAX_CACHED_DAY_COUNT = 2000;
+const SHORT_WEEKDAY_NAMES = moment.weekdaysShort();
+const MONTH_NAMES = moment.months();
+const SHORT_MONTH_NAMES = moment.monthsShort();
+const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-const formattedDays = new Map();
 const padNumber = (number) => String(number).padStart(2, '0');
+const getYear = (dayKey) => Number(dayKey.slice(0, 4));
+const getMonthIndex = (dayKey) => Number(dayKey.slice(5, 7)) - 1;
 
-/** Formats a date with a moment `pattern`. Results are cached, because every cell and block asks. */
-export function formatDayKey(dayKey, pattern) {
-  const cacheKey = dayKey + pattern;
-  if (!formattedDays.has(cacheKey)) {
-    if (formattedDays.size >= MAX_CACHED_DAY_COUNT) formattedDays.clear();
-    formattedDays.set(cacheKey, moment.utc(getUtcDayStart(dayKey)).format(pattern));
-  }
-  return formattedDays.get(cacheKey);
+/** "Thu" */
+export function formatWeekday(dayKey) {
+  return SHORT_WEEKDAY_NAMES[getWeekday(dayKey)];
 }
 
-function formatWithOptionalYear(dayKey, pattern) {
-  const isCurrentYear = dayKey.startsWith(String(new Date().getFullYear()));
-  return formatDayKey(dayKey, isCurrentYear ? pattern : `${pattern} YYYY`);
+/** "Thu 14" */
+export function formatShortDay(dayKey) {
+  return `${formatWeekday(dayKey)} ${getDayOfMonth(dayKey)}`;
+}
+
+/** "14 Jan" */
+export function formatDayAndMonth(dayKey) {
+  return `${getDayOfMonth(dayKey)} ${SHORT_MONTH_NAMES[getMonthIndex(dayKey)]}`;
+}
+
+/** "14 Jan 2027" */
+export function formatFullDate(dayKey) {
+  return `${formatDayAndMonth(dayKey)} ${getYear(dayKey)}`;
+}
+
+function formatWithOptionalYear(dayKey) {
+  const isCurrentYear = getYear(dayKey) === new Date().getFullYear();
+  return isCurrentYear ? formatDayAndMonth(dayKey) : formatFullDate(dayKey);
 }
 
 /** "Thu 14 Jan", with the year unless it is the current one. */
 export function formatDay(dayKey) {
-  return formatWithOptionalYear(dayKey, 'ddd D MMM');
+  return `${formatWeekday(dayKey)} ${formatWithOptionalYear(dayKey)}`;
 }
 
 /** "Thursday 14 January 2027" */
 export function formatLongDay(dayKey) {
-  // Every cell of a month grid needs this, so moment formats only the month, once.
-  const weekday = WEEKDAY_NAMES[new Date(dayKey).getUTCDay()];
-  return `${weekday} ${getDayOfMonth(dayKey)} ${formatMonth(getMonthStart(dayKey))}`;
+  return `${WEEKDAY_NAMES[getWeekday(dayKey)]} ${getDayOfMonth(dayKey)} ${formatMonth(dayKey)}`;
 }
 
 /** "January 2027" */
 export function formatMonth(dayKey) {
-  return formatDayKey(dayKey, 'MMMM YYYY');
+  return `${MONTH_NAMES[getMonthIndex(dayKey)]} ${getYear(dayKey)}`;
 }
 
 /** Lists "Mon", "Tue", ... from `firstWeekday`. */
 export function listWeekdayNames(firstWeekday) {
-  const names = moment.weekdaysShort();
-  return [...names.slice(firstWeekday), ...names.slice(0, firstWeekday)];
+  return [
+    ...SHORT_WEEKDAY_NAMES.slice(firstWeekday),
+    ...SHORT_WEEKDAY_NAMES.slice(0, firstWeekday),
+  ];
 }
 
 /** "14–16 Jan" or "30 Jan – 2 Feb" */
 export function formatDayRange(firstDay, lastDay) {
-  const lastText = formatWithOptionalYear(lastDay, 'D MMM');
+  const lastText = formatWithOptionalYear(lastDay);
   if (firstDay === lastDay) return lastText;
   return getMonthStart(firstDay) === getMonthStart(lastDay)
     ? `${getDayOfMonth(firstDay)}–${lastText}`
-    : `${formatDayKey(firstDay, 'D MMM')} – ${lastText}`;
+    : `${formatDayAndMonth(firstDay)} – ${lastText}`;
 }
 
 /** "Yesterday", "Today", "Tomorrow" or the weekday's name. */
 export function formatRelativeDay(dayKey, today) {
-  return RELATIVE_DAY_NAMES[countDaysBetween(today, dayKey)] ?? formatDayKey(dayKey, 'dddd');
+  return RELATIVE_DAY_NAMES[countDaysBetween(today, dayKey)] ?? WEEKDAY_NAMES[getWeekday(dayKey)];
 }
 
 /** Returns the formatters that depend on the 12/24-hour setting. They use the device's time zone. */

@@ -1,6 +1,6 @@
 import {
-  formatDayKey,
   formatLongDay,
+  formatWeekday,
   getDayOfMonth,
   getWeekStart,
   listDays,
@@ -29,7 +29,7 @@ const WeekDay = memo(function WeekDay({ dayKey, isSelected, isToday, onSelect })
       style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
     >
       <AppText variant="small" {...textProps}>
-        {formatDayKey(dayKey, 'ddd')}
+        {formatWeekday(dayKey)}
       </AppText>
       <AppText variant="heading" {...textProps}>
         {getDayOfMonth(dayKey)}

@@ -1,4 +1,4 @@
-import { formatDayKey, listDays } from '@callboard/core/time';
+import { formatShortDay, listDays } from '@callboard/core/time';
 import { AppText, createThemedStyles, Icon, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -56,7 +56,7 @@ export const SchedulerHeader = memo(function SchedulerHeader({
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             style={styles.dayLabel}
           >
-            {formatDayKey(dayKey, dayWidth < MIN_ONE_LINE_WIDTH ? 'ddd[\n]D' : 'ddd D')}
+            {formatShortDay(dayKey).replace(' ', dayWidth < MIN_ONE_LINE_WIDTH ? '\n' : ' ')}
           </AppText>
           {ticks.map(({ hour, left }) => (
             <AppText

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { mapInChunks } from '../../chunking/index.js';
 import { appendValue } from '../../collections/index.js';
 import { formatCount } from '../../text/index.js';
-import { formatDayKey, getDayKey } from '../../time/index.js';
+import { formatFullDate, getDayKey } from '../../time/index.js';
 import { splitComponents } from '../components.js';
 import { ImportError } from '../ImportError.js';
 import { checkRecordCount } from '../limits.js';
@@ -77,7 +77,7 @@ function* iterateOccurrences(mastersByUid, overrides, horizon, problems) {
     if (mastersByUid.has(event.uid)) appendValue(overridesByUid, event.uid, event);
     else yield createOccurrence(event, getOccurrenceUid(event.uid, event.recurrenceId));
   }
-  const horizonMessage = `Repeats are imported up to ${formatDayKey(getDayKey(horizon), 'D MMM YYYY')}.`;
+  const horizonMessage = `Repeats are imported up to ${formatFullDate(getDayKey(horizon))}.`;
   for (const master of mastersByUid.values()) {
     const { uid, position, title } = master;
     const masterOverrides = overridesByUid.get(uid) ?? [];
