@@ -28,7 +28,7 @@ function FormatButton({ label, ...options }) {
 
 export function PeopleExport() {
   const [kind, setKind] = useState('all');
-  const [includePrivate, setIncludePrivate] = useState(true);
+  const [includePrivate, setIncludePrivate] = useState(false);
   const people = usePeople({ kinds: kind === 'all' ? undefined : [kind] });
   const options = { people, includePrivate };
 
@@ -48,7 +48,7 @@ export function PeopleExport() {
         <SwitchRow
           flush
           label="Include notes and hidden fields"
-          description="Turn off for a file that leaves the agency."
+          description="Leave off for a file that leaves the agency."
           value={includePrivate}
           onValueChange={setIncludePrivate}
         />
