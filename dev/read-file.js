@@ -1,6 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { ImportError, previewImport, readImportFile } from '@callboard/core/importing';
+import {
+  ENCODING_LABELS,
+  ImportError,
+  previewImport,
+  readImportFile,
+} from '@callboard/core/importing';
 import { DEFAULT_EVENT_TYPES, withDefaults } from '@callboard/core/records';
 
 const USAGE = `Usage: node dev/read-file.js FILE [--field NAME:TYPE[:OPTION,...]]... [--answer ID=VALUE]...
@@ -32,9 +37,12 @@ function formatProblem({ severity, position, name, message }) {
 }
 
 function formatQuestion({ id, heading, prompt, options }) {
-  const answers = options.map(({ value }) => `${id}=${value}`);
+  const answers = options.map(({ value, sample }) =>
+    sample ? `${id}=${value} (${sample})` : `${id}=${value}`,
+  );
   const message = `${heading}: ${prompt} Pass --answer with one of ${answers.join(', ')}.`;
-  return { severity: 'question', row: null, position: 'Column', name: heading, message };
+  const position = id === 'encoding' ? 'File' : 'Column';
+  return { severity: 'question', row: null, position, name: heading, message };
 }
 
 function formatPreview({ collection, newRecords, duplicates, problems, questions }) {
@@ -58,15 +66,21 @@ function formatPreview({ collection, newRecords, duplicates, problems, questions
 }
 
 async function printPreview(path, options) {
+  const answers = Object.fromEntries(options.answer.map((answer) => answer.split('=')));
+  const { encoding } = answers;
+  if (encoding !== undefined && !Object.hasOwn(ENCODING_LABELS, encoding)) {
+    throw new ImportError(
+      `Unknown encoding "${encoding}". Use one of ${Object.keys(ENCODING_LABELS).join(', ')}.`,
+    );
+  }
   const { size } = await stat(path);
-  const source = await readImportFile({ size, readBytes: () => readFile(path) });
+  const source = await readImportFile({ size, readBytes: () => readFile(path), encoding });
   const agency = {
     people: new Map(),
     events: new Map(),
     eventTypes: indexById(DEFAULT_EVENT_TYPES),
     fieldDefs: indexById(options.field.map(parseFieldOption)),
   };
-  const answers = Object.fromEntries(options.answer.map((answer) => answer.split('=')));
   const preview = await previewImport(source, agency, { answers });
   console.log(JSON.stringify(formatPreview(preview), null, 2));
 }

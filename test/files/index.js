@@ -42,9 +42,12 @@ export function createAgencyRecords({ people = [], events = [], fieldDefs = [] }
  * Reads and previews `content`, a string or bytes. Adds `values` and `records` for what is new, and
  * `messages`, a line for each problem.
  */
-export async function previewFile(content, { choices, ...records } = {}) {
+export async function previewFile(content, { choices, encoding, ...records } = {}) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  const source = await readImportFile({ size: bytes.length, readBytes: async () => bytes }, NOW);
+  const source = await readImportFile(
+    { size: bytes.length, readBytes: async () => bytes, encoding },
+    NOW,
+  );
   const preview = await previewImport(source, createAgencyRecords(records), choices);
   return {
     ...preview,

@@ -25,19 +25,19 @@ jest.mock('expo-file-system', () => ({
 
 // With Node's Buffer in scope, the decoder takes Expo's UTF-8-only TextDecoder for Node's. A phone has
 // no Buffer, so it is loaded without one and runs the code that it runs on Hermes.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
+jest.mock('@exodus/bytes/encoding.js', () => {
   const nodeBuffer = globalThis.Buffer;
   globalThis.Buffer = undefined;
-  const encoding = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  const encoding = jest.requireActual('@exodus/bytes/encoding.js');
   globalThis.Buffer = nodeBuffer;
   return encoding;
 });
 
 const encodeText = (text, encoding) => Uint8Array.from(Buffer.from(text, encoding));
 
-async function chooseFile(name, text) {
+async function chooseFile(name, text, encoding) {
   const uri = `file:///picked/${name}`;
-  mockContentsByUri.set(uri, encodeText(text));
+  mockContentsByUri.set(uri, encodeText(text, encoding));
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name, uri }] });
   await userEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
 }
@@ -75,6 +75,16 @@ test('imports a roster from the document picker', async () => {
   expect(await screen.findByRole('heading', { name: '1 person added' })).toBeVisible();
 });
 
+test('imports a Shift-JIS roster after its spelling is chosen', async () => {
+  const { server } = await renderApp({ path: 'import' });
+  await chooseFile('roster.csv', 'Name\n\x83\x5c\x83\x89', 'latin1');
+  await userEvent.press(await screen.findByRole('button', { name: /ソラ/ }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Import 1 person' }));
+  await waitFor(() =>
+    expect(server.listRecords('people').map(({ fullName }) => fullName)).toContain('ソラ'),
+  );
+});
+
 test('refuses a calendar from a user who may add only people', async () => {
   const server = createAgencyServer();
   const grants = [{ area: 'people', actions: ['view', 'create'], scope: 'all' }];
@@ -90,4 +100,28 @@ test('hands an export to the share sheet', async () => {
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
   expect(mimeType).toBe('text/vcard');
   expect(mockContentsByUri.get(uri)).toContain('FN:Alex Admin');
+});
+
+describe("a people export and the bookers' notes", () => {
+  beforeEach(async () => {
+    const server = createAgencyServer();
+    server.addRecord('people', { fullName: 'Zoë Lund', notes: 'Often late' });
+    await renderApp({ server, path: 'export' });
+  });
+
+  async function exportCards() {
+    shareAsync.mockClear();
+    await userEvent.press(await screen.findByRole('button', { name: 'Export vCard' }));
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    return mockContentsByUri.get(shareAsync.mock.lastCall[0]);
+  }
+
+  test('omits them by default', async () => {
+    expect(await exportCards()).not.toContain('Often late');
+  });
+
+  test('includes them once switched on', async () => {
+    await userEvent.press(screen.getByRole('switch', { name: 'Include notes and hidden fields' }));
+    expect(await exportCards()).toContain('Often late');
+  });
 });

@@ -1,13 +1,15 @@
 import { AppButton, Callout, EmptyState, LoadingState } from '@callboard/ui';
 import { Screen } from '../../components/Screen';
 import { useCan } from '../../context/agency';
+import { EncodingQuestion } from './import/EncodingQuestion';
 import { ImportIntro } from './import/ImportIntro';
 import { ImportReview } from './import/ImportReview';
 import { useImportFile } from './import/useImportFile';
 
 export function ImportScreen() {
   const can = useCan();
-  const { file, fileName, isReading, errorMessage, chooseFile } = useImportFile();
+  const { file, fileName, isReading, errorMessage, chooseFile, encodingQuestion, chooseEncoding } =
+    useImportFile();
 
   if (!can('create', 'people') && !can('create', 'events')) {
     return (
@@ -21,6 +23,15 @@ export function ImportScreen() {
     );
   }
   if (file) return <ImportReview file={file} onChooseFile={chooseFile} />;
+  if (encodingQuestion) {
+    return (
+      <EncodingQuestion
+        question={encodingQuestion}
+        onAnswer={chooseEncoding}
+        onChooseFile={chooseFile}
+      />
+    );
+  }
   if (isReading) {
     return (
       <Screen title="Import">

@@ -27,8 +27,8 @@ export async function previewImport(source, agency, choices = {}, signal = undef
     collection: source.collection,
     columns: [],
     targets: [],
-    questions: [],
     ...preview,
+    questions: [source.encodingQuestion, ...(preview.questions ?? [])].filter(Boolean),
     problems,
   };
 }

@@ -1,6 +1,9 @@
-import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.js';
+import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { yieldToEventLoop } from '../chunking/index.js';
 import { readCalendar } from './calendar/readCalendar.js';
+import { decodeContentLines } from './contentLines.js';
+import { createEncodingQuestion } from './encodingQuestion.js';
+import { createFileDecoder, PROVISIONAL_ENCODING } from './fileDecoder.js';
 import { ImportError } from './ImportError.js';
 import { checkFileSize } from './limits.js';
 import { readCards } from './people/readCards.js';
@@ -8,7 +11,7 @@ import { readArchive } from './readArchive.js';
 import { buildTable } from './tables/buildTable.js';
 import { readCsv } from './tables/readCsv.js';
 import { readWorkbook } from './tables/readWorkbook.js';
-import { decodeText } from './text.js';
+import { normalizeLineEndings } from './text.js';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const OLE_SIGNATURE = '\xd0\xcf\x11\xe0';
@@ -16,23 +19,9 @@ const SNIFFED_LENGTH = 2048;
 // eslint-disable-next-line no-control-regex
 const OTHER_FORMAT = /^\s*(%PDF|<[?!a-z]|\{\\rtf|\{\s*"|\[\s*\{)|([\0-\x08][^\0-\x08]{0,16}){4}/i;
 const FIRST_COMPONENT = /^(?:```\w*)?\s*BEGIN:(VCARD|VCALENDAR)/i;
-const FOLD_INSIDE_CHARACTER = /\r?\n[ \t](?=[\x80-\xbf])/g;
-const DECLARED_CHARSET = /;CHARSET=(windows-125\d|iso-8859-[1-9])[;:]/i;
 const SUPPORTED_FORMATS = 'Choose a CSV, Excel (.xlsx), vCard (.vcf) or calendar (.ics) file.';
 
-// Contacts from iOS can end their lines with CR CR LF.
-const decodeLines = (bytes, legacyEncoding) =>
-  decodeText(bytes, legacyEncoding).replace(/\r\r?\n|\r/g, '\n');
-
-/** These formats can fold a line inside a UTF-8 character, and vCard 2.1 names its own charset. */
-function decodeContentLines(bytes) {
-  const byteString = isomorphicDecode(bytes).replace(FOLD_INSIDE_CHARACTER, '');
-  const text = decodeLines(isomorphicEncode(byteString), DECLARED_CHARSET.exec(byteString)?.[1]);
-  // Joined files have a byte-order mark before each part.
-  return text.replaceAll('\ufeff', '').trimStart();
-}
-
-async function readZipFile(bytes, now) {
+async function readZipFile(bytes, decodeText, now) {
   const entries = readArchive(bytes);
   if (entries['xl/workbook.xml']) return buildTable(await readWorkbook(entries));
 
@@ -46,26 +35,33 @@ async function readZipFile(bytes, now) {
     );
   }
   checkFileSize(calendars.reduce((byteCount, calendar) => byteCount + calendar.length, 0));
-  return readCalendar(calendars.map(decodeContentLines).join('\n'), now);
+  const texts = await Promise.all(
+    calendars.map((calendar) => decodeContentLines(calendar, decodeText)),
+  );
+  return readCalendar(texts.join('\n'), now);
 }
 
-async function readTextFile(bytes, now) {
-  const opening = decodeLines(bytes.subarray(0, SNIFFED_LENGTH));
+async function readTextFile(bytes, decodeText, now) {
+  const opening = legacyHookDecode(bytes.subarray(0, SNIFFED_LENGTH), PROVISIONAL_ENCODING);
   const componentName = FIRST_COMPONENT.exec(opening)?.[1].toUpperCase();
-  if (componentName === 'VCARD') return readCards(decodeContentLines(bytes));
-  if (componentName === 'VCALENDAR') return readCalendar(decodeContentLines(bytes), now);
+  if (componentName === 'VCARD')
+    return readCards(await decodeContentLines(bytes, decodeText), decodeText);
+  if (componentName === 'VCALENDAR')
+    return readCalendar(await decodeContentLines(bytes, decodeText), now);
   if (OTHER_FORMAT.test(opening)) {
     throw new ImportError(`This kind of file cannot be imported. ${SUPPORTED_FORMATS}`);
   }
-  return buildTable([{ name: '', rows: await readCsv(decodeLines(bytes)) }]);
+  return buildTable([{ name: '', rows: await readCsv(normalizeLineEndings(decodeText(bytes))) }]);
 }
 
 /**
  * Reads `{ size, readBytes }` into the source that `previewImport` takes. The content decides the
  * format, and `source.type` is 'table', 'cards' or 'calendar'. Rejects with an ImportError if the
  * whole file is refused. Repeats are expanded to a year after `now`.
+ *
+ * A source with an `encodingQuestion` is provisional: read the file again with the answer as `encoding`.
  */
-export async function readImportFile({ size, readBytes }, now = Date.now()) {
+export async function readImportFile({ size, readBytes, encoding }, now = Date.now()) {
   checkFileSize(size);
   const bytes = await readBytes();
   await yieldToEventLoop();
@@ -75,5 +71,9 @@ export async function readImportFile({ size, readBytes }, now = Date.now()) {
       'This is an old Excel file or has a password. Save it as .xlsx without a password, or as CSV.',
     );
   }
-  return signature === ZIP_SIGNATURE ? readZipFile(bytes, now) : readTextFile(bytes, now);
+  const { decodeText, ambiguousParts } = createFileDecoder(encoding);
+  const readFile = signature === ZIP_SIGNATURE ? readZipFile : readTextFile;
+  const source = await readFile(bytes, decodeText, now);
+  if (ambiguousParts.length === 0) return source;
+  return { ...source, encodingQuestion: await createEncodingQuestion(ambiguousParts) };
 }

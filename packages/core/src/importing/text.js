@@ -1,6 +1,3 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import isUtf8 from 'isutf8';
-
 // eslint-disable-next-line no-control-regex
 const CONTROL_CODES = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f]/g;
 // Zero-width spaces, and the direction marks that iOS puts around phone numbers.
@@ -8,9 +5,9 @@ const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufef
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const MAX_QUOTED_LENGTH = 40;
 
-/** A byte-order mark decides the encoding; otherwise it is UTF-8 if valid, else `legacyEncoding`. */
-export function decodeText(bytes, legacyEncoding = 'windows-1252') {
-  return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : legacyEncoding);
+/** Contacts from iOS can end their lines with CR CR LF. */
+export function normalizeLineEndings(text) {
+  return text.replace(/\r\r?\n|\r/g, '\n');
 }
 
 export function cleanText(text) {

@@ -1,8 +1,8 @@
-import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.js';
+import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding.js';
 import ICAL from 'ical.js';
 import quotedPrintable from 'quoted-printable';
 import { VCARD_DESIGN } from '../../exporting/index.js';
-import { cleanText, decodeText } from '../text.js';
+import { cleanText } from '../text.js';
 
 const LINE_HEAD = /^(?:[^":]|"[^"]*")*:/;
 const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
@@ -30,12 +30,12 @@ function unfoldLines(cardText) {
   return lines;
 }
 
-function decodeQuotedPrintable(text, charset) {
+function parseQuotedPrintable(text) {
   const byteString = isomorphicDecode(new TextEncoder().encode(text));
-  return decodeText(isomorphicEncode(quotedPrintable.decode(byteString)), charset);
+  return isomorphicEncode(quotedPrintable.decode(byteString));
 }
 
-function parseProperty(line) {
+function parseProperty(line, decodeText) {
   const binaryName = BINARY_PROPERTY.exec(line)?.[1];
   if (binaryName) return { name: binaryName.toLowerCase(), parameters: {}, types: [], parts: [] };
 
@@ -52,12 +52,14 @@ function parseProperty(line) {
   const isQuotedPrintable = QUOTED_PRINTABLE_LINE.test(head);
   const parts = values.flat().map((value) => {
     const part = value.replaceAll('\0', '\\');
-    return cleanText(isQuotedPrintable ? decodeQuotedPrintable(part, parameters.charset) : part);
+    return cleanText(
+      isQuotedPrintable ? decodeText(parseQuotedPrintable(part), parameters.charset) : part,
+    );
   });
   return { name, parameters, types, parts };
 }
 
 /** Lists `{ name, parameters, types, parts }` for a card of any version. Throws if it is malformed. */
-export function parseCardProperties(cardText) {
-  return unfoldLines(cardText).map(parseProperty);
+export function parseCardProperties(cardText, decodeText) {
+  return unfoldLines(cardText).map((line) => parseProperty(line, decodeText));
 }

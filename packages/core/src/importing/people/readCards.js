@@ -81,8 +81,8 @@ function listFields(property, labelsByGroup) {
   }
 }
 
-function readCard(cardText) {
-  const properties = parseCardProperties(cardText);
+function readCard(cardText, decodeText) {
+  const properties = parseCardProperties(cardText, decodeText);
   // Apple names a property with an X-ABLabel in the same group, such as _$!<HomePage>!$_.
   const labelsByGroup = new Map(
     properties
@@ -97,7 +97,7 @@ function readCard(cardText) {
 }
 
 /** Resolves to the source for a file of vCards, whose lines end in LF. */
-export async function readCards(text) {
+export async function readCards(text, decodeText) {
   const cardTexts = await mapInChunks(splitComponents(text, 'VCARD'), (cardText, index) => {
     checkRecordCount(index + 1);
     return cardText;
@@ -111,7 +111,7 @@ export async function readCards(text) {
       return;
     }
     try {
-      cards.push({ position, ...readCard(cardText) });
+      cards.push({ position, ...readCard(cardText, decodeText) });
     } catch {
       problems.push(createError(position, '', 'This card is damaged or in an unknown encoding.'));
     }

@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { Parser } from 'saxen';
 import { mapInChunks } from '../../chunking/index.js';
 
