@@ -22,8 +22,6 @@ function buildPaperTheme({ dark, colors }) {
     colors: {
       ...DefaultTheme.colors,
       ...colors,
-      secondaryContainer: colors.primaryContainer,
-      onSecondaryContainer: colors.onPrimaryContainer,
       onBackground: colors.text,
       onSurface: colors.text,
       onSurfaceVariant: colors.textSecondary,
