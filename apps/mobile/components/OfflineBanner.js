@@ -8,12 +8,8 @@ import { useIsOnline, useSyncStatus } from '../context/agency';
 import { useAuth } from '../context/auth';
 import { useUploads } from '../context/uploads';
 
-function Strip({ icon, message, tone, onPress }) {
-  const { colors, tones } = useAppTheme();
-  const { background, text } = tones[tone] ?? {
-    background: colors.inverseSurface,
-    text: colors.onInverseSurface,
-  };
+function Strip({ icon, message, tone = 'strong', onPress }) {
+  const { background, text } = useAppTheme().tones[tone];
   const Container = onPress ? Touchable : View;
   return (
     <Container

@@ -138,7 +138,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     borderRadius: radii.md,
     borderColor: colors.line,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.raised,
   },
   option: {

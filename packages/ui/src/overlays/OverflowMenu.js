@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     borderRadius: radii.lg,
     borderColor: colors.line,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.raised,
   },
   item: { minHeight: TOUCH_TARGET },

@@ -10,7 +10,10 @@ const COLOR_CUBE = CHANNEL_STEPS.flatMap((red) =>
 
 const TEXT_PAIRS = [
   ...['text', 'textSecondary', 'primary', 'error', 'success'].flatMap((text) =>
-    ['background', 'surface', 'surfaceVariant'].map((background) => [text, background]),
+    ['background', 'surface', 'surfaceRaised', 'surfaceVariant'].map((background) => [
+      text,
+      background,
+    ]),
   ),
   ['onPrimary', 'primary'],
   ['primary', 'primaryContainer'],
@@ -55,6 +58,11 @@ describe.each([
 
   test('the tint of any colour meets AA', () => {
     expect(COLOR_CUBE.filter((color) => hasLowContrast(getTint(color, theme)))).toEqual([]);
+  });
+
+  test('the label of a disabled button is legible', () => {
+    const contrast = getContrast(colors.onSurfaceDisabled, colors.surfaceDisabled);
+    expect(contrast).toBeGreaterThanOrEqual(CONTROL_CONTRAST);
   });
 
   test('field outlines meet AA for controls', () => {
