@@ -1,5 +1,5 @@
 import { passwordFormSchema } from '@callboard/core/accounts';
-import { AppDialog, Callout } from '@callboard/ui';
+import { AppDialog } from '@callboard/ui';
 import { useAuth } from '../context/auth';
 import { useServerForm } from '../hooks/useServerForm';
 import { PasswordField } from './CredentialFields';
@@ -19,6 +19,7 @@ export function DeleteAccountDialog({ closesAgency = false, onDismiss }) {
       visible
       title={closesAgency ? 'Close the agency?' : 'Delete your account?'}
       message="This cannot be undone. Enter your password to continue."
+      error={form.formError}
       onDismiss={onDismiss}
       actions={[
         { label: 'Cancel', disabled: form.isSubmitting, onPress: onDismiss },
@@ -31,7 +32,6 @@ export function DeleteAccountDialog({ closesAgency = false, onDismiss }) {
       ]}
     >
       <PasswordField control={form.control} onSubmitEditing={form.submit} />
-      {form.formError ? <Callout tone="error">{form.formError}</Callout> : null}
     </AppDialog>
   );
 }

@@ -1,5 +1,5 @@
 import { createEventTypeFormSchema, getLeastUsedColor } from '@callboard/core/events';
-import { AppDialog, Callout, FormTextField } from '@callboard/ui';
+import { AppDialog, FormTextField } from '@callboard/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -36,6 +36,7 @@ export function EventTypeDialog({ eventType, onCreate, onDismiss }) {
     <AppDialog
       visible
       title={eventType ? 'Edit event type' : 'New event type'}
+      error={saveTask.error?.message}
       onDismiss={onDismiss}
       actions={[
         { label: 'Cancel', onPress: onDismiss },
@@ -54,7 +55,6 @@ export function EventTypeDialog({ eventType, onCreate, onDismiss }) {
         onSubmitEditing={submitForm}
       />
       <ColorSwatches control={control} name="color" />
-      {saveTask.error && <Callout tone="error">{saveTask.error.message}</Callout>}
     </AppDialog>
   );
 }

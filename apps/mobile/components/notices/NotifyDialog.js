@@ -1,7 +1,7 @@
 import { getDefaultMessage, getReminderMessage, summarizeDelivery } from '@callboard/core/notices';
 import { createRequiredTextSchema, LIMITS } from '@callboard/core/records';
 import { formatCount } from '@callboard/core/text';
-import { AppDialog, Callout, FormTextField, useSnackbar } from '@callboard/ui';
+import { AppDialog, FormTextField, useSnackbar } from '@callboard/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -57,6 +57,8 @@ export function NotifyDialog({ event, removedPersonIds = [], onlyPersonIds, onDi
       visible
       title={onlyPersonIds ? 'Send a reminder?' : 'Notify participants?'}
       message={`About ${event.title}, to ${recipientsText}.`}
+      notice={<ConnectionNotice />}
+      error={isOnline && sendTask.error?.message}
       onDismiss={onDismiss}
       actions={[
         { label: 'Not now', onPress: onDismiss },
@@ -75,8 +77,6 @@ export function NotifyDialog({ event, removedPersonIds = [], onlyPersonIds, onDi
         multiline
         hint={`${messageLength} of ${LIMITS.messageLength}`}
       />
-      <ConnectionNotice />
-      {sendTask.error && isOnline ? <Callout tone="error">{sendTask.error.message}</Callout> : null}
     </AppDialog>
   );
 }

@@ -1,4 +1,4 @@
-import { AppDialog, Callout, useSnackbar } from '@callboard/ui';
+import { AppDialog, useSnackbar } from '@callboard/ui';
 import { useActions, useIsOnline } from '../../context/agency';
 import { useServices } from '../../context/services';
 import { useUploadQueue } from '../../context/uploads';
@@ -27,6 +27,8 @@ export function ErasePersonDialog({ person, onErased, onDismiss }) {
       visible
       title={`Erase ${person.fullName} for good?`}
       message="Their details, notes, photos, account, links to events and entries in the notification history are erased now. This cannot be undone."
+      notice={<ConnectionNotice />}
+      error={isOnline && erasure.error?.message}
       onDismiss={onDismiss}
       actions={[
         { label: 'Cancel', disabled: erasure.isRunning, onPress: onDismiss },
@@ -38,9 +40,6 @@ export function ErasePersonDialog({ person, onErased, onDismiss }) {
           onPress: erasure.run,
         },
       ]}
-    >
-      <ConnectionNotice />
-      {isOnline && erasure.error ? <Callout tone="error">{erasure.error.message}</Callout> : null}
-    </AppDialog>
+    />
   );
 }

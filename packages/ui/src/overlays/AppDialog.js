@@ -2,14 +2,28 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppButton } from '../controls/AppButton';
 import { AppText } from '../display/AppText';
+import { Callout } from '../display/Callout';
 import { MessageText } from '../display/MessageText';
 import { FormScrollView } from '../fields/FormScrollView';
+import { isLargeText, MAX_TITLE_FONT_SCALE } from '../theme/fontScale';
 import { radii, spacing } from '../theme/scales';
 import { createThemedStyles } from '../theme/themeContext';
 import { Overlay } from './Overlay';
 
-/** `actions` are AppButton props; the last one is the primary button unless it names a `variant`. */
-export function AppDialog({ visible, title, message, actions = [], onDismiss, children }) {
+/**
+ * `actions` are AppButton props; the last one is the primary button unless it names a `variant`.
+ * The `notice` element and the `error` text stay above the actions while the content scrolls.
+ */
+export function AppDialog({
+  visible,
+  title,
+  message,
+  notice,
+  error,
+  actions = [],
+  onDismiss,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
@@ -26,21 +40,30 @@ export function AppDialog({ visible, title, message, actions = [], onDismiss, ch
     >
       <View style={styles.dialog}>
         <FormScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" aria-level={2} variant="title">
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="title"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </AppText>
           {message ? <MessageText color="textSecondary">{message}</MessageText> : null}
           {children}
         </FormScrollView>
-        <View style={styles.actions}>
-          {buttons.map((button, index) => (
-            <AppButton
-              key={index}
-              compact
-              {...button}
-              variant={button.variant ?? (index === buttons.length - 1 ? 'primary' : 'text')}
-            />
-          ))}
+        <View style={[styles.footer, isLargeText() && styles.dividedFooter]}>
+          {notice}
+          {error ? <Callout tone="error">{error}</Callout> : null}
+          <View style={styles.actions}>
+            {buttons.map((button, index) => (
+              <AppButton
+                key={index}
+                compact
+                {...button}
+                variant={button.variant ?? (index === buttons.length - 1 ? 'primary' : 'text')}
+              />
+            ))}
+          </View>
         </View>
       </View>
     </Overlay>
@@ -58,11 +81,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.raised,
   },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  // Large text overflows the dialog, and the line shows that the content continues under it.
+  dividedFooter: { borderTopWidth: 1, borderTopColor: colors.line },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: spacing.sm,
-    padding: spacing.lg,
+    marginHorizontal: -spacing.sm,
   },
 }));

@@ -1,5 +1,5 @@
 import { setBooking } from '@callboard/core/events';
-import { AppDialog, Callout, ItemRow } from '@callboard/ui';
+import { AppDialog, ItemRow } from '@callboard/ui';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { usePersonName } from '../../../hooks/usePersonName';
 import { useTask } from '../../../hooks/useTask';
@@ -43,6 +43,7 @@ export function ReleaseRivalsDialog({ rivals, onRelease, onDismiss }) {
       visible
       title={rows.length === 1 ? 'Release the other option?' : 'Release the other options?'}
       message="This booking is confirmed. Still on option at the same time:"
+      error={releaseTask.error?.message}
       onDismiss={onDismiss}
       actions={[
         { label: 'Keep', onPress: onDismiss },
@@ -50,7 +51,6 @@ export function ReleaseRivalsDialog({ rivals, onRelease, onDismiss }) {
       ]}
     >
       {rows}
-      {releaseTask.error && <Callout tone="error">{releaseTask.error.message}</Callout>}
     </AppDialog>
   );
 }
