@@ -4,8 +4,9 @@ import { useScheduleQuery } from '../../context/schedule';
 
 /** Shows an option's rank or a release. A confirmed booking is the default and has no tag. */
 export function BookingTag({ event, personId }) {
+  // A shared copy has no `optionOrder`, so any rank derived from it would be arbitrary.
   const rank = useScheduleQuery(
-    (index) => getOptionRank(index, event, personId),
+    (index) => (event.shared ? null : getOptionRank(index, event, personId)),
     [event, personId],
   );
   const { booking } = event.participants[personId];
