@@ -1,10 +1,4 @@
-import {
-  ConfirmProvider,
-  createThemedStyles,
-  fontAssets,
-  SnackbarProvider,
-  ThemeProvider,
-} from '@callboard/ui';
+import { createThemedStyles, fontAssets, ThemeProvider } from '@callboard/ui';
 import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -22,14 +16,12 @@ function Canvas({ children }) {
   return (
     <SafeAreaView role="main" edges={['left', 'right']} style={styles.canvas}>
       <StatusBar style="auto" />
-      <SnackbarProvider>
-        <ConfirmProvider>{children}</ConfirmProvider>
-      </SnackbarProvider>
+      {children}
     </SafeAreaView>
   );
 }
 
-/** Provides what the UI kit needs, and holds the splash screen until fonts and preferences are loaded. */
+/** Provides the theme and safe areas, and holds the splash screen until fonts and preferences are loaded. */
 export function AppFrame({ children }) {
   const [isLoaded, setIsLoaded] = useState(false);
 

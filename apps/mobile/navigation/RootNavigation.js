@@ -1,4 +1,4 @@
-import { LoadingState } from '@callboard/ui';
+import { ConfirmProvider, LoadingState } from '@callboard/ui';
 import { Screen } from '../components/Screen';
 import { AgencyProvider, useAccount, useSyncStatus } from '../context/agency';
 import { useAuth } from '../context/auth';
@@ -21,7 +21,13 @@ const DISABLED_ROUTES = [
 function MemberNavigation() {
   const isReady = useSyncStatus((status) => status.isReady);
   const account = useAccount();
-  if (!isReady) return <FirstSyncScreen />;
+  if (!isReady) {
+    return (
+      <ConfirmProvider>
+        <FirstSyncScreen />
+      </ConfirmProvider>
+    );
+  }
   return account?.state === 'active' ? (
     <AgencyNavigation />
   ) : (

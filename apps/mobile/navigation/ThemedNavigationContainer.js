@@ -1,4 +1,4 @@
-import { OverlayHost, useAppTheme } from '@callboard/ui';
+import { ConfirmProvider, OverlayHost, SnackbarProvider, useAppTheme } from '@callboard/ui';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useMemo } from 'react';
@@ -30,8 +30,13 @@ export function ThemedNavigationContainer({ linkingConfig, onReady, children }) 
       documentTitle={DOCUMENT_TITLE}
       onReady={onReady}
     >
-      {/* Dialogs render here, so that they can read the providers above the navigator. */}
-      <OverlayHost>{children}</OverlayHost>
+      {/* A message or question must not outlive the navigator that its action belongs to. */}
+      <SnackbarProvider>
+        <ConfirmProvider>
+          {/* Dialogs render here, so that they can read the providers above the navigator. */}
+          <OverlayHost>{children}</OverlayHost>
+        </ConfirmProvider>
+      </SnackbarProvider>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,5 @@
 import { joinDetails } from '@callboard/core/text';
-import { AppText, spacing } from '@callboard/ui';
+import { AppText, scaleLineCount, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { getEntryAction } from './describeEntry';
@@ -10,7 +10,7 @@ export function EntryHeading({ entry }) {
   const details = [entry.label && action, entry.queuedAt && formatDateTime(entry.queuedAt)];
   return (
     <View style={styles.heading}>
-      <AppText variant="bodyStrong" numberOfLines={2}>
+      <AppText variant="bodyStrong" numberOfLines={scaleLineCount(2)}>
         {entry.label || action}
       </AppText>
       <AppText variant="caption" color="textSecondary">

@@ -17,10 +17,7 @@ export function RefusalAnnouncer({ onReview }) {
   useRefusalListener(
     useCallback(
       (entries) =>
-        showSnackbar(
-          describeRefusals(entries),
-          onReview && { actionLabel: 'Review', onAction: onReview },
-        ),
+        showSnackbar(describeRefusals(entries), { actionLabel: 'Review', onAction: onReview }),
       [showSnackbar, onReview],
     ),
   );

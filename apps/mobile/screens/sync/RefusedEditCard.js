@@ -1,5 +1,13 @@
 import { formatCount } from '@callboard/core/text';
-import { AppButton, AppText, Callout, Panel, spacing, useSnackbar } from '@callboard/ui';
+import {
+  AppButton,
+  AppText,
+  Callout,
+  Panel,
+  scaleLineCount,
+  spacing,
+  useSnackbar,
+} from '@callboard/ui';
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../context/agency';
@@ -16,7 +24,7 @@ export function RefusedEditCard({ entries }) {
   const [entry, ...dependents] = entries;
   const [units] = useUnits();
   const context = { store: useStore(), units, formatInterval: useTimeFormat().formatInterval };
-  const { retryEntries, discardEntries } = useRefusedActions();
+  const { canRetry, retryEntries, discardEntries } = useRefusedActions();
   const showSnackbar = useSnackbar();
   const lines = describeEntryChanges(entry, context);
 
@@ -30,18 +38,22 @@ export function RefusedEditCard({ entries }) {
       <EntryHeading entry={entry} />
       <Callout tone="error">{entry.refusal.message}</Callout>
       {lines.length > 0 && (
-        <AppText selectable numberOfLines={MAX_VISIBLE_LINES}>
+        <AppText selectable numberOfLines={scaleLineCount(MAX_VISIBLE_LINES)}>
           {lines.join('\n')}
         </AppText>
       )}
       {dependents.length > 0 && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={MAX_VISIBLE_LINES}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={scaleLineCount(MAX_VISIBLE_LINES)}
+        >
           {`${formatCount(dependents.length, 'change')} waiting with it:\n`}
           {dependents.slice(0, MAX_VISIBLE_LINES).map(getEntryHeading).join('\n')}
         </AppText>
       )}
       <View style={styles.actions}>
-        {entry.operation.kind !== 'unreadable' && (
+        {canRetry && entry.operation.kind !== 'unreadable' && (
           <AppButton compact label="Retry" variant="tonal" onPress={() => retryEntries(entries)} />
         )}
         <AppButton compact label="Copy" variant="text" onPress={copyEntries} />

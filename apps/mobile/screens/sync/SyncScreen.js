@@ -12,11 +12,11 @@ import { SyncSummary } from './SyncSummary';
 import { useRefusedActions } from './useRefusedActions';
 
 function RefusedHeading({ groups }) {
-  const { retryEntries } = useRefusedActions();
+  const { canRetry, retryEntries } = useRefusedActions();
   return (
     <SectionHeading
       title="Not saved"
-      actionLabel={groups.length > 1 ? 'Retry all' : undefined}
+      actionLabel={canRetry && groups.length > 1 ? 'Retry all' : undefined}
       onAction={() => retryEntries(groups.flat())}
     />
   );

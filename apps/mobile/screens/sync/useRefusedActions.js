@@ -1,13 +1,14 @@
 import { getUnattachedMediaKeys, removeMediaFiles } from '@callboard/core/media';
 import { formatCount } from '@callboard/core/text';
 import { useConfirm, useSnackbar } from '@callboard/ui';
-import { useActions, useStore } from '../../context/agency';
+import { useAccount, useActions, useStore } from '../../context/agency';
 import { useServices } from '../../context/services';
 
 const getOperationIds = (entries) => entries.map(({ operation }) => operation.id);
 
 export function useRefusedActions() {
   const { retryOperations, discardOperations } = useActions();
+  const account = useAccount();
   const store = useStore();
   const { media } = useServices();
   const confirm = useConfirm();
@@ -23,6 +24,7 @@ export function useRefusedActions() {
   }
 
   return {
+    canRetry: account?.state === 'active',
     retryEntries: (entries) => retryOperations(getOperationIds(entries)).catch(showError),
 
     async discardEntries(entries) {
