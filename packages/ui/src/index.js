@@ -1,6 +1,6 @@
 export { fontAssets } from './theme/fontAssets';
 export { getTint } from './theme/getTint';
-export { isLargeText, scaleLineCount } from './theme/fontScale';
+export { isLargeText, MAX_TITLE_FONT_SCALE, scaleLineCount } from './theme/fontScale';
 export { FAB_CLEARANCE, fonts, radii, spacing, TOUCH_TARGET, typography } from './theme/scales';
 export { createThemedStyles, useAppTheme } from './theme/themeContext';
 export { ThemeProvider } from './theme/ThemeProvider';

@@ -4,6 +4,7 @@ import {
   Panel,
   ProgressMeter,
   radii,
+  scaleLineCount,
   spacing,
   useConfirm,
 } from '@callboard/ui';
@@ -43,7 +44,7 @@ function UploadRow({ upload }) {
     <View style={styles.row}>
       <UploadThumbnail uploadId={upload.id} style={styles.thumbnail} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={scaleLineCount(1)}>
           {recordName ? `${singular} for ${recordName}` : singular}
         </AppText>
         <AppText variant="caption" color={isRefused ? 'error' : 'textSecondary'}>

@@ -1,5 +1,5 @@
 import { formatSize, formatSizeWithUnit, getPresentSizeDefinitions } from '@callboard/core/sizes';
-import { AppText, Panel, spacing } from '@callboard/ui';
+import { AppText, isLargeText, Panel, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '../../hooks/useUnits';
 import { SizesHeading } from './SizesHeading';
@@ -15,7 +15,7 @@ function SizeCell({ definition: { key, label, type }, value, units }) {
       accessible
       role="group"
       aria-label={`${label} ${formatSizeWithUnit(key, value, units)}`}
-      style={styles.cell}
+      style={[styles.cell, isLargeText() && styles.wideCell]}
     >
       <AppText variant={isFigure ? 'title' : 'bodyStrong'} style={styles.text}>
         {text}
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.xxs,
   },
+  wideCell: { minWidth: '50%' },
   text: { textAlign: 'center' },
 });

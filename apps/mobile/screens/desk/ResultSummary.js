@@ -1,5 +1,5 @@
 import { formatCount } from '@callboard/core/text';
-import { AppText, Callout, spacing, ToggleChip } from '@callboard/ui';
+import { AppText, Callout, isLargeText, spacing, ToggleChip } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 
@@ -15,7 +15,7 @@ export function ResultSummary({ search, onOpenFilters }) {
   const matchText = formatCount(talents.length, 'talent');
   return (
     <View style={styles.summary}>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText() && styles.wrappingRow]}>
         <View aria-live="polite" style={styles.text}>
           <AppText variant="heading">
             {coverage === 'ready' ? `${freeCount} free of ${matchText}` : matchText}
@@ -40,5 +40,6 @@ export function ResultSummary({ search, onOpenFilters }) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap' },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

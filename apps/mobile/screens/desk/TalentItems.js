@@ -1,7 +1,16 @@
 import { getCoverPhotoKey } from '@callboard/core/people';
 import { formatSize, formatSizeWithUnit } from '@callboard/core/sizes';
 import { joinDetails } from '@callboard/core/text';
-import { AppText, createThemedStyles, Icon, ItemRow, Panel, radii, spacing } from '@callboard/ui';
+import {
+  AppText,
+  createThemedStyles,
+  Icon,
+  ItemRow,
+  Panel,
+  radii,
+  scaleLineCount,
+  spacing,
+} from '@callboard/ui';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AvailabilityTag } from '../../components/AvailabilityTag';
@@ -82,10 +91,10 @@ export const TalentTile = memo(function TalentTile({
         </View>
       )}
       <View style={styles.caption}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={scaleLineCount(1)}>
           {talent.fullName}
         </AppText>
-        <AppText variant="small" color="textSecondary" numberOfLines={1}>
+        <AppText variant="small" color="textSecondary" numberOfLines={scaleLineCount(1)}>
           {formatMeasurements(talent.sizes, units)}
         </AppText>
       </View>

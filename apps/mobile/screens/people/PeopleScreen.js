@@ -8,10 +8,10 @@ import {
   SearchField,
   spacing,
   TabStrip,
-  ToggleChip,
 } from '@callboard/ui';
 import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { HeaderChip } from '../../components/HeaderChip';
 import { ItemList } from '../../components/ItemList';
 import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
@@ -77,7 +77,7 @@ export function PeopleScreen({ navigation }) {
       title="People"
       scroll={false}
       actions={
-        <ToggleChip
+        <HeaderChip
           icon="calendar-search"
           label="Who is free"
           onPress={() => navigation.navigate('WhoIsFree')}

@@ -1,9 +1,10 @@
 import { getAgenda } from '@callboard/core/schedule';
-import { EmptyState, spacing, ToggleChip } from '@callboard/ui';
+import { EmptyState, spacing } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { AgendaList } from '../../components/agenda/AgendaList';
 import { listStyles } from '../../components/agenda/listStyles';
 import { usePageLimit } from '../../components/agenda/usePageLimit';
+import { HeaderChip } from '../../components/HeaderChip';
 import { Screen } from '../../components/Screen';
 import { useAccount, useRecord } from '../../context/agency';
 import { useScheduleQuery } from '../../context/schedule';
@@ -42,7 +43,7 @@ export function MyScheduleScreen({ navigation }) {
       scroll={false}
       actions={
         profile && (
-          <ToggleChip icon="calendar-remove-outline" label="Book out" onPress={openBookOutForm} />
+          <HeaderChip icon="calendar-remove-outline" label="Book out" onPress={openBookOutForm} />
         )
       }
     >

@@ -2,7 +2,16 @@ import { getParticipantInterval } from '@callboard/core/schedule';
 import { joinDetails } from '@callboard/core/text';
 import { getDayKey } from '@callboard/core/time';
 import { getZoneCity, isAbroad } from '@callboard/core/zones';
-import { AppText, createThemedStyles, Panel, spacing, ToggleChip, Touchable } from '@callboard/ui';
+import {
+  AppText,
+  createThemedStyles,
+  MAX_TITLE_FONT_SCALE,
+  Panel,
+  scaleLineCount,
+  spacing,
+  ToggleChip,
+  Touchable,
+} from '@callboard/ui';
 import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
 import { useLinks } from '../../hooks/useLinks';
@@ -26,7 +35,12 @@ export function NextEventCard({ booking: { event, personId, start, state }, now 
         <AppText variant="captionStrong" color="onPrimary">
           {state === 'option' ? `${timing} · On option` : timing}
         </AppText>
-        <AppText variant="title" color="onPrimary" numberOfLines={3}>
+        <AppText
+          variant="title"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          color="onPrimary"
+          numberOfLines={scaleLineCount(3)}
+        >
           {event.title}
         </AppText>
         <AppText color="onPrimary">{joinDetails([formatTimes(interval), event.location])}</AppText>

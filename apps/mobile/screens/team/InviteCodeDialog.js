@@ -1,5 +1,13 @@
 import { formatInviteCode, INVITE_VALIDITY_DAYS } from '@callboard/core/invites';
-import { AppDialog, AppText, Callout, createThemedStyles, radii, spacing } from '@callboard/ui';
+import {
+  AppDialog,
+  AppText,
+  Callout,
+  createThemedStyles,
+  MAX_TITLE_FONT_SCALE,
+  radii,
+  spacing,
+} from '@callboard/ui';
 import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 
@@ -34,7 +42,13 @@ export function InviteCodeDialog({ invite, onDone }) {
         { label: 'Done', onPress: onDone },
       ]}
     >
-      <AppText selectable variant="title" color="onPrimaryContainer" style={styles.code}>
+      <AppText
+        selectable
+        variant="title"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        color="onPrimaryContainer"
+        style={styles.code}
+      >
         {code}
       </AppText>
       <Callout tone={invite.delivery === 'sent' ? 'success' : 'warning'}>

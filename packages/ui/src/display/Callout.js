@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/Touchable';
+import { isLargeText } from '../theme/fontScale';
 import { radii, spacing, TOUCH_TARGET } from '../theme/scales';
 import { useAppTheme } from '../theme/themeContext';
 import { AppText } from './AppText';
@@ -11,6 +12,15 @@ const TONE_ICONS = { error: 'alert', warning: 'alert', success: 'check-circle-ou
 /** An inline message. `children` is text, which may hold nested Text. */
 export function Callout({ tone = 'primary', icon, title, actionLabel, onAction, style, children }) {
   const { background, text } = useAppTheme().tones[tone];
+  const isStacked = isLargeText();
+  const action =
+    actionLabel && onAction ? (
+      <Touchable onPress={onAction} style={[styles.action, !isStacked && styles.inlineAction]}>
+        <AppText variant="captionStrong" color={text} style={styles.actionLabel}>
+          {actionLabel}
+        </AppText>
+      </Touchable>
+    ) : null;
   return (
     <View style={[styles.callout, { backgroundColor: background }, style]}>
       <Icon
@@ -30,14 +40,9 @@ export function Callout({ tone = 'primary', icon, title, actionLabel, onAction, 
             {children}
           </MessageText>
         ) : null}
+        {isStacked && action}
       </View>
-      {actionLabel && onAction ? (
-        <Touchable onPress={onAction} style={styles.action}>
-          <AppText variant="captionStrong" color={text} style={styles.actionLabel}>
-            {actionLabel}
-          </AppText>
-        </Touchable>
-      ) : null}
+      {!isStacked && action}
     </View>
   );
 }
@@ -51,11 +56,7 @@ const styles = StyleSheet.create({
   },
   icon: { marginTop: 13 },
   message: { flex: 1, gap: spacing.xxs, paddingVertical: 13 },
-  action: {
-    minWidth: TOUCH_TARGET,
-    maxWidth: '40%',
-    minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
-  },
+  action: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  inlineAction: { maxWidth: '40%' },
   actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
 });

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
-  wrappingRow: { flexWrap: 'wrap' },
+  wrappingRow: { flexWrap: 'wrap', marginTop: spacing.xs, marginBottom: -spacing.xs },
   title: { flexGrow: 1, flexShrink: 1 },
   action: {
     minWidth: TOUCH_TARGET,

@@ -2,6 +2,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
+import { scaleLineCount } from '../theme/fontScale';
 import { radii, spacing } from '../theme/scales';
 import { fieldStyles } from './FieldFrame';
 import { useFieldRef } from './useFieldRef';
@@ -31,7 +32,7 @@ export function FieldButton({
       <AppText
         variant="input"
         color={valueText ? 'text' : 'textSecondary'}
-        numberOfLines={2}
+        numberOfLines={scaleLineCount(2)}
         style={styles.value}
       >
         {valueText ?? placeholder}

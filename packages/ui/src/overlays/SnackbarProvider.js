@@ -1,6 +1,10 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../display/AppText';
+import { MessageText } from '../display/MessageText';
+import { isLargeText } from '../theme/fontScale';
 import { FAB_CLEARANCE, radii, spacing, TOUCH_TARGET } from '../theme/scales';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -13,6 +17,22 @@ export function useSnackbar() {
   return useContext(SnackbarContext);
 }
 
+/** Paper draws the action beside the message, which leaves large text one word a line. */
+function StackedAction({ action, onDismiss }) {
+  function handlePress() {
+    action.onPress();
+    onDismiss();
+  }
+
+  return (
+    <Touchable onPress={handlePress} style={[styles.action, styles.stackedAction]}>
+      <AppText variant="bodyStrong" color="inversePrimary">
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 export function SnackbarProvider({ children }) {
   const [snackbar, setSnackbar] = useState({ key: 0, isVisible: false });
 
@@ -22,6 +42,13 @@ export function SnackbarProvider({ children }) {
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
+  function dismissSnackbar() {
+    setSnackbar((current) =>
+      current.key === snackbar.key ? { ...current, isVisible: false } : current,
+    );
+  }
+
+  const isStacked = isLargeText();
   const action = snackbar.actionLabel
     ? {
         label: snackbar.actionLabel,
@@ -36,17 +63,14 @@ export function SnackbarProvider({ children }) {
       <Snackbar
         key={snackbar.key}
         visible={snackbar.isVisible}
-        action={action}
+        action={isStacked ? undefined : action}
         duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-        onDismiss={() =>
-          setSnackbar((current) =>
-            current.key === snackbar.key ? { ...current, isVisible: false } : current,
-          )
-        }
+        onDismiss={dismissSnackbar}
         wrapperStyle={[styles.wrapper, action ? styles.aboveFab : styles.passThrough]}
         style={styles.snackbar}
       >
-        {snackbar.message}
+        <MessageText color="onInverseSurface">{snackbar.message}</MessageText>
+        {isStacked && action && <StackedAction action={action} onDismiss={dismissSnackbar} />}
       </Snackbar>
     </SnackbarContext>
   );
@@ -60,4 +84,5 @@ const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'none' },
   snackbar: { borderRadius: radii.md },
   action: { minHeight: TOUCH_TARGET },
+  stackedAction: { alignSelf: 'flex-end', justifyContent: 'center' },
 });

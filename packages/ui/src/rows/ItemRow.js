@@ -43,7 +43,9 @@ export function ItemRow({
         {isStacked && rightView}
       </RowText>
       {!isStacked && rightView}
-      {chevron && <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />}
+      {chevron && !isStacked && (
+        <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />
+      )}
     </Container>
   );
   if (!action) return row;

@@ -1,5 +1,14 @@
 import { getZoneCity, isAbroad } from '@callboard/core/zones';
-import { AppText, Icon, Panel, spacing, Tag, TOUCH_TARGET, Touchable } from '@callboard/ui';
+import {
+  AppText,
+  Icon,
+  MAX_TITLE_FONT_SCALE,
+  Panel,
+  spacing,
+  Tag,
+  TOUCH_TARGET,
+  Touchable,
+} from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { EventStatusTag } from '../../../components/EventStatusTag';
 import { BookingTag } from '../../../components/participants/BookingTag';
@@ -42,6 +51,7 @@ export function EventSummary({ event }) {
         role="heading"
         aria-level={2}
         variant="title"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={status === 'cancelled' && styles.cancelledTitle}
       >
         {title}
