@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import {
   buildBookOut,
   buildEvent,
@@ -7,7 +8,13 @@ import {
   parseInterval,
   TEST_DAY,
 } from '../../../../test/schedule/fixtures.js';
-import { createAllDayInterval, getDaysInterval } from '../time/index.js';
+import {
+  createReferenceModel,
+  createTimedIntervalArbitrary,
+  createWritesArbitrary,
+  WEEKS,
+} from '../../../../test/schedule/referenceModel.js';
+import { createAllDayInterval, getDaysInterval, hasOverlap } from '../time/index.js';
 import { getEventConflicts, getParticipantInterval, getPersonConflicts } from './index.js';
 
 process.env.TZ = 'Europe/Rome';
@@ -60,6 +67,32 @@ test('a person’s badge lists only the bookings that conflict', () => {
   });
   const { severity, bookings } = getPersonConflicts(index, 'amara', getDaysInterval(TEST_DAY));
   assert.deepEqual([severity, bookings.map(({ id }) => id)], ['error', ['shoot', 'dentist']]);
+});
+
+test('a person’s badge lists each conflicting booking exactly once', () => {
+  const { timeZone, firstDay } = WEEKS.find((week) => week.timeZone === process.env.TZ);
+  const formatBooking = ({ id, record, state }) => `${state} ${id ?? record.id}`;
+  const isConflict = (first, second) =>
+    first !== second &&
+    hasOverlap(first, second) &&
+    [first, second].some(({ state }) => state !== 'unavailable');
+  const property = fc.property(
+    createWritesArbitrary(firstDay),
+    createTimedIntervalArbitrary(firstDay),
+    (writes, interval) => {
+      const { index, store } = createSchedule({});
+      for (const write of writes) store.setRecord(...write);
+      const candidates = createReferenceModel(store, timeZone).activeBookings.filter(
+        (booking) => booking.personId === 'amara' && hasOverlap(booking, interval),
+      );
+      const expected = candidates.filter((booking) =>
+        candidates.some((other) => isConflict(booking, other)),
+      );
+      const { bookings } = getPersonConflicts(index, 'amara', interval);
+      assert.deepEqual(bookings.map(formatBooking).sort(), expected.map(formatBooking).sort());
+    },
+  );
+  fc.assert(property, { seed: 5, numRuns: 300 });
 });
 
 test('a draft without an id conflicts with saved events', () => {
