@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { createParticipant, DAY_MS, getThumbnailKey } from '@callboard/core/records';
+import { Transaction } from 'firebase-admin/firestore';
 import {
   applyAs,
   buildDelete,
@@ -40,6 +41,17 @@ function buildEntryUpdate(entry) {
   });
 }
 
+/** Adds people who receive copies, and skips their triggers. */
+async function addAccountHolders(count) {
+  const people = await Promise.all(
+    Array.from({ length: count }, (_, index) =>
+      agency.addPerson({ fullName: `Talent ${index}` }, { accountState: 'active' }),
+    ),
+  );
+  await agency.collectTriggers();
+  return people;
+}
+
 test('only participants with an account get a copy', async () => {
   const copies = await agency.listRecords('participants');
   assert.deepEqual(
@@ -59,6 +71,30 @@ test('an edit reaches the copy with the revision of its source', async () => {
   await applyWithTriggers(buildUpdate('events', event, { title: 'Runway' }));
   const { title, revision } = await getEventCopy();
   assert.deepEqual([title, revision], ['Runway', 2]);
+});
+
+test('an event with 100 account holders reads each person only twice', async (context) => {
+  const people = await addAccountHolders(100);
+  await agency.addEvent({ people });
+  const reads = [firestore, Transaction.prototype].map((reader) =>
+    context.mock.method(reader, 'getAll'),
+  );
+  await agency.runTriggers();
+  const personRefs = reads
+    .flatMap(({ mock }) => mock.calls.flatMap((call) => call.arguments))
+    .filter((ref) => ref.parent.id === 'people');
+  assert.equal(personRefs.length, 2 * people.length);
+});
+
+test('copies that exceed the size of one commit are all written', async (context) => {
+  const people = await addAccountHolders(12);
+  const { id } = await agency.addEvent({ people });
+  // Over the limit for notes, so that few copies fill a commit.
+  await agency.updateRecord('events', id, { notes: 'x'.repeat(400_000) });
+  const runTransaction = context.mock.method(firestore, 'runTransaction');
+  await agency.runTriggers();
+  const { size } = await agency.ref.collection('participants').where('id', '==', id).select().get();
+  assert.deepEqual([size, runTransaction.mock.callCount()], [people.length, 2]);
 });
 
 const COPY_REMOVALS = {

@@ -1,4 +1,5 @@
 import { receivesCopies } from '@callboard/core/sharing';
+import { groupBy } from 'es-toolkit';
 import pMap from 'p-map';
 import { decodeSnapshot, readRecordsById } from '../database/documents.js';
 import { deleteInPages, readPages } from '../database/paging.js';
@@ -44,15 +45,12 @@ export async function refreshEventCopiesWithField(agencyId, fieldId) {
   for await (const snapshots of readPages(
     queryEventCopies(agencyId).select('id', 'start', 'personId'),
   )) {
-    const copies = snapshots.map(decodeSnapshot);
-    const events = await readRecordsById(
-      agencyId,
-      'events',
-      copies.map(({ id }) => id),
-    );
+    const copiesByEventId = groupBy(snapshots.map(decodeSnapshot), ({ id }) => id);
+    const events = await readRecordsById(agencyId, 'events', Object.keys(copiesByEventId));
+    const getReaderIds = (eventId) => copiesByEventId[eventId].map(({ personId }) => personId);
     await pMap(
-      copies.filter(({ id }) => events.get(id)?.custom[fieldId] !== undefined),
-      ({ id, personId }) => refreshEventCopies(agencyId, id, [personId]),
+      [...events.values()].filter(({ custom }) => custom[fieldId] !== undefined),
+      ({ id }) => refreshEventCopies(agencyId, id, getReaderIds(id)),
       CONCURRENCY,
     );
   }

@@ -1,4 +1,5 @@
 import { dropMalformedEntries } from './malformedEntries.js';
+import { packParticipants, unpackParticipants } from './packedParticipants.js';
 
 const TIMESTAMP_FIELDS = [
   'start',
@@ -14,7 +15,7 @@ const TIMESTAMP_FIELDS = [
 
 /** Converts epoch milliseconds with `toTimestamp`, which each Firestore SDK supplies. */
 export function encodeRecord(record, toTimestamp) {
-  const data = { ...record };
+  const data = record.shared && record.participants ? packParticipants(record) : { ...record };
   for (const field of TIMESTAMP_FIELDS) {
     if (typeof data[field] === 'number') data[field] = toTimestamp(data[field]);
   }
@@ -23,7 +24,7 @@ export function encodeRecord(record, toTimestamp) {
 
 /** Converts the data of a Firestore document to a plain JSON record. */
 export function decodeRecord(data) {
-  const record = { ...data };
+  const record = data.packedParticipants ? unpackParticipants(data) : { ...data };
   for (const field of TIMESTAMP_FIELDS) {
     // The web SDK returns fractions of a millisecond and the Admin SDK does not.
     if (record[field]) record[field] = Math.floor(record[field].toMillis());
