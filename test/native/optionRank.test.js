@@ -36,3 +36,12 @@ test('Event Detail shows a talent their option without a rank', async () => {
 
   expect(await screen.findAllByText('Option')).toHaveLength(2);
 });
+
+test('My Schedule shows a talent their options without a rank', async () => {
+  const { server, talent } = createAgencyWithOptions();
+
+  await renderApp({ server, account: talent });
+
+  expect(await screen.findAllByText('Option')).not.toHaveLength(0);
+  expect(screen.queryByText(/^\d\w+ option$/)).toBeNull();
+});

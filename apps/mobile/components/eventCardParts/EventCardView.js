@@ -71,7 +71,7 @@ function CardContent({ event, dayKey, personId, isOpen, onPress }) {
         )}
         <View style={styles.footer}>
           <ParticipantAvatars event={event} personIds={overview.participantIds} />
-          <EventTags event={event} severity={overview.severity} optionRank={overview.optionRank} />
+          <EventTags event={event} overview={overview} />
         </View>
       </View>
     </Panel>

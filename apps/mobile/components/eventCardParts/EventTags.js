@@ -1,4 +1,4 @@
-import { formatRank } from '@callboard/core/schedule';
+import { formatOption } from '@callboard/core/schedule';
 import { Tag } from '@callboard/ui';
 import { useIsPending } from '../../context/agency';
 import { CONFLICT_ICONS } from '../conflictIcons';
@@ -6,13 +6,13 @@ import { EventStatusTag } from '../EventStatusTag';
 import { PendingTag } from '../PendingTag';
 
 /** "Confirmed" is the default state, so any other tag replaces it. */
-export function EventTags({ event, severity, optionRank }) {
+export function EventTags({ event, overview: { severity, isOption, optionRank } }) {
   const isPending = useIsPending('events', event.id);
-  const hasOtherTag = isPending || severity !== null || optionRank !== null;
+  const hasOtherTag = isPending || severity !== null || isOption;
   return (
     <>
       {isPending && <PendingTag />}
-      {optionRank !== null && <Tag label={`${formatRank(optionRank)} option`} tone="primary" />}
+      {isOption && <Tag label={formatOption(optionRank)} tone="primary" />}
       {severity !== null && (
         <Tag label="Conflict" icon={CONFLICT_ICONS[severity]} tone={severity} />
       )}

@@ -3,7 +3,7 @@ import { joinDetails } from '../text/index.js';
 import { getDayRange } from '../time/index.js';
 import { getBookingConflicts, getEventConflicts, getWorstSeverity } from './conflicts.js';
 import { getParticipantInterval } from './entries.js';
-import { formatRank, getOptionRank } from './options.js';
+import { formatOption, getOptionRank, isOnOption } from './options.js';
 
 const CONFLICT_LABELS = { error: 'Conflict', warning: 'Option conflict' };
 
@@ -12,7 +12,8 @@ function describeBookOut(index, booking) {
     title: joinDetails([index.getPersonName(booking.personId), 'Unavailable']),
     interval: booking.bookOut,
     status: null,
-    rankLabel: null,
+    isOption: false,
+    optionRank: null,
     stateLabels: [],
     severity: getWorstSeverity(getBookingConflicts(index, booking)),
   };
@@ -20,15 +21,16 @@ function describeBookOut(index, booking) {
 
 function describeEvent(index, { event, personId }) {
   const optionRank = getOptionRank(index, event, personId);
-  const rankLabel = optionRank && formatRank(optionRank);
+  const isOption = isOnOption(event, personId);
   return {
     title: event.title,
     interval: getParticipantInterval(event, personId),
     status: event.status,
-    rankLabel,
+    isOption,
+    optionRank,
     stateLabels: [
       event.status !== 'confirmed' && EVENT_STATUS_LABELS[event.status],
-      rankLabel && `${rankLabel} option`,
+      isOption && formatOption(optionRank),
     ].filter(Boolean),
     severity: getWorstSeverity(getEventConflicts(index, event, personId)),
   };

@@ -1,7 +1,7 @@
 import { countDaysBetween, formatDayAndMonth, getDayRange } from '../time/index.js';
 import { getEventConflicts, getWorstSeverity } from './conflicts.js';
 import { getSlotInterval } from './entries.js';
-import { getOptionRank } from './options.js';
+import { getOptionRank, isOnOption } from './options.js';
 
 /** Returns what a card or block shows beyond the record, for `personId` or, if null, for everyone. */
 export function getEventOverview(index, event, personId) {
@@ -9,6 +9,7 @@ export function getEventOverview(index, event, personId) {
   return {
     participantIds: index.getSortedParticipantIds(event),
     severity: getWorstSeverity(conflicts),
+    isOption: isOnOption(event, personId),
     optionRank: getOptionRank(index, event, personId),
     hasSlot: getSlotInterval(event, personId) !== null,
   };

@@ -26,11 +26,16 @@ export function getRivalOptions(index, event, personId) {
     .sort((first, second) => compareOptions(first, second, personId));
 }
 
-/** Returns 1 for a first option, 2 for a second, and null if the person is not on option. */
+export function isOnOption(event, personId) {
+  return event.participants[personId]?.booking === 'option' && event.status !== 'cancelled';
+}
+
+/**
+ * Returns 1 for a first option and 2 for a second. Returns null if the person is not on option, and
+ * for a shared copy, which has no `optionOrder`.
+ */
 export function getOptionRank(index, event, personId) {
-  if (event.participants[personId]?.booking !== 'option' || event.status === 'cancelled') {
-    return null;
-  }
+  if (event.shared || !isOnOption(event, personId)) return null;
   const rivals = getRivalOptions(index, event, personId);
   return rivals.filter((rival) => compareOptions(rival, event, personId) < 0).length + 1;
 }
@@ -65,4 +70,9 @@ export function planOptionReorder(index, event, personId, rank) {
 /** "1st", "2nd", ... */
 export function formatRank(rank) {
   return moment.localeData().ordinal(rank);
+}
+
+/** "2nd option", or "Option" if `rank` is null. */
+export function formatOption(rank) {
+  return rank ? `${formatRank(rank)} option` : 'Option';
 }

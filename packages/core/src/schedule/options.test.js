@@ -53,3 +53,9 @@ test('a reorder gives the requested rank and keeps the order of the rivals', () 
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
+
+test('an option in a shared copy has no rank', () => {
+  const sharedCopy = { ...buildOption('shared', undefined), shared: true };
+  const { index } = createSchedule({ events: [sharedCopy] });
+  assert.equal(getOptionRank(index, sharedCopy, 'amara'), null);
+});

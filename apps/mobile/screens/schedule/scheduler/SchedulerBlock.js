@@ -1,3 +1,4 @@
+import { formatRank } from '@callboard/core/schedule';
 import { splitWords } from '@callboard/core/text';
 import { formatDay } from '@callboard/core/time';
 import { AppText, Icon, radii, spacing, Touchable, useAppTheme } from '@callboard/ui';
@@ -10,8 +11,8 @@ import { useEntryAppearance } from '../dated/useEntryAppearance';
 const MIN_FULL_TITLE_WIDTH = 80;
 
 /** A confirmed booking is solid, an option is dashed, and everything else is a light tint. */
-function getBlockColors({ tint, status, rankLabel }, colors) {
-  if (rankLabel) {
+function getBlockColors({ tint, status, isOption }, colors) {
+  if (isOption) {
     return { color: tint.text, backgroundColor: colors.surface, borderColor: tint.solid };
   }
   if (status === 'confirmed') return { color: colors.onPrimary, backgroundColor: tint.solid };
@@ -31,10 +32,10 @@ function BookOutLabel({ appearance: { tint } }) {
 
 /** The Text also draws the block, which saves a view per booking. */
 function EventLabel({ appearance, isNarrow }) {
-  const { title, status, statusIcon, rankLabel } = appearance;
+  const { title, status, statusIcon, isOption, optionRank } = appearance;
   const colorStyle = getBlockColors(appearance, useAppTheme().colors);
   const shownTitle = isNarrow ? splitWords(title)[0] : title;
-  const label = rankLabel ? `${rankLabel} · ${shownTitle}` : shownTitle;
+  const label = optionRank ? `${formatRank(optionRank)} · ${shownTitle}` : shownTitle;
   return (
     <AppText
       variant="smallStrong"
@@ -42,7 +43,7 @@ function EventLabel({ appearance, isNarrow }) {
       style={[
         styles.block,
         styles.eventLabel,
-        rankLabel && styles.option,
+        isOption && styles.option,
         status === 'cancelled' && styles.cancelled,
         colorStyle,
       ]}
