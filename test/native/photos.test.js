@@ -14,8 +14,10 @@ const HEIC_ASSET = { uri: 'file:///picked/IMG_0001.heic', mimeType: 'image/heic'
 
 let server;
 let media;
+let functions;
 
-const renderPerson = (options) => renderApp({ server, media, path: 'people/amara', ...options });
+const renderPerson = (options) =>
+  renderApp({ server, media, functions, path: 'people/amara', ...options });
 const listStoredImages = () => [...contentsByUri.keys()].filter((uri) => uri.endsWith('/image'));
 const createPhotoKeys = (count) =>
   Array.from({ length: count }, (_, index) => `${server.admin.agencyId}/amara/${index}.jpg`);
@@ -33,6 +35,28 @@ async function renderWithFailedUpload() {
   await screen.findByText(/Upload failed/);
 }
 
+async function discardAndSignOut() {
+  await pressButton('Back');
+  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressButton('Sign out');
+  await pressButton('Discard and sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+}
+
+async function renderWithUnsentPhoto() {
+  const { network } = await renderPerson();
+  act(() => network.setOnline(false));
+  await chooseFromLibrary(HEIC_ASSET);
+  await screen.findByLabelText('Photo 1 of 1');
+}
+
+function waitForDiscardReport() {
+  const [{ mediaKey }] = functions.registerUpload.mock.lastCall;
+  return waitFor(() =>
+    expect(functions.discardUploads).toHaveBeenCalledWith({ mediaKeys: [mediaKey] }),
+  );
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   contentsByUri.clear();
@@ -40,6 +64,7 @@ beforeEach(() => {
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
   server = createAgencyServer();
   server.addRecord('people', { fullName: 'Amara Okafor' }, { id: 'amara' });
+  functions = { registerUpload: jest.fn(), discardUploads: jest.fn() };
   media = {
     put: jest.fn(async () => {}),
     getUrl: async (key) => `file:///media/${key}`,
@@ -155,12 +180,33 @@ test('signing out deletes queued photos after a warning', async () => {
   await renderWithFailedUpload();
   expect(listStoredImages()).toHaveLength(1);
 
-  await pressButton('Back');
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await pressButton('Sign out');
-  await pressButton('Discard and sign out');
+  await discardAndSignOut();
 
   await waitFor(() => expect(listStoredImages()).toEqual([]));
+});
+
+test.each([
+  ['an uploaded photo whose operation is unsent', renderWithUnsentPhoto],
+  ['an incomplete upload', renderWithFailedUpload],
+])('signing out reports %s as discarded', async (_, renderWithPhoto) => {
+  await renderWithPhoto();
+
+  await discardAndSignOut();
+
+  await waitForDiscardReport();
+});
+
+test('a photo that an offline sign-out discarded is reported at the next sign-in', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  functions.discardUploads.mockRejectedValue(new Error('Network request failed'));
+  await renderWithUnsentPhoto();
+  await discardAndSignOut();
+  screen.unmount();
+  functions.discardUploads.mockReset();
+
+  await renderPerson();
+
+  await waitForDiscardReport();
 });
 
 test('the viewer opens at the tapped photo', async () => {

@@ -46,6 +46,7 @@ for (const [name, path] of Object.entries({
   inviteAttempts: `inviteAttempts/${admin.id}`,
   memberships: `memberships/${admin.id}`,
   formerParticipants: `${agency.ref.path}/formerParticipants/${event.id}`,
+  uploads: `${agency.ref.path}/uploads/upload`,
   noticeLocks: `${agency.ref.path}/noticeLocks/notice`,
 })) {
   test(`an admin can neither read nor write ${name}`, async () => {

@@ -10,6 +10,7 @@ import { exportAgency } from './agency/exportAgency.js';
 import { createCallable } from './callables/createCallable.js';
 import { inviteUser, resendInvite, revokeInvite } from './invites/manageInvites.js';
 import { redeemInvite } from './invites/redeemInvite.js';
+import { discardUploads, registerUpload } from './media/trackUploads.js';
 import { notifyParticipants } from './notices/notifyParticipants.js';
 import { applyOperations } from './operations/applyOperations.js';
 import { countPersonEvents } from './people/countPersonEvents.js';
@@ -41,6 +42,8 @@ const CALLABLE_HANDLERS = {
   countPersonEvents,
   erasePerson,
   exportPerson,
+  registerUpload,
+  discardUploads,
 };
 
 /** Returns every Cloud Function by name. An adapter that is not set up is `null`. */

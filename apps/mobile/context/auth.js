@@ -26,8 +26,8 @@ export function AuthProvider({ children }) {
 
   // An effect, so that the sync engine has unmounted and cannot write behind the wipe.
   useEffect(() => {
-    if (state.ending) wipeAccountData(state.ending).finally(session.finishSignOut);
-  }, [session, state.ending]);
+    if (state.ending) wipeAccountData(services.api, state.ending).finally(session.finishSignOut);
+  }, [services, session, state.ending]);
 
   const { isLoaded } = state;
   const isMember = Boolean(state.user?.agencyId);

@@ -5,6 +5,7 @@ import {
 } from '@callboard/core/media';
 import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { createId } from '../lib/createId';
+import { discardUploadFiles, sendDiscardReport } from '../lib/media/discardUploads';
 import { createUploadStorage } from '../lib/media/uploadStorage';
 import { useAccount, useActions, useIsOnline, useStore, useSyncStatus } from './agency';
 import { useServices } from './services';
@@ -13,7 +14,7 @@ const UploadContext = createContext(null);
 
 /** Runs the upload queue of the signed-in account. Mounted inside AgencyProvider. */
 export function UploadProvider({ userId, agencyId, children }) {
-  const { media } = useServices();
+  const { api, media } = useServices();
   const store = useStore();
   const account = useAccount();
   const { updateRecord } = useActions();
@@ -22,11 +23,14 @@ export function UploadProvider({ userId, agencyId, children }) {
 
   const queue = useMemo(() => {
     const storage = createUploadStorage(userId);
+    const { registerUpload } = api.uploads;
+    const discardFiles = (mediaKey) => discardUploadFiles({ api, media }, agencyId, mediaKey);
     return {
-      ...createUploadQueue({ agencyId, storage, media, createId }),
+      ...createUploadQueue({ agencyId, storage, media, createId, registerUpload, discardFiles }),
+      discardFiles,
       getThumbnailUri: storage.getThumbnailUri,
     };
-  }, [userId, agencyId, media]);
+  }, [userId, agencyId, api, media]);
 
   useEffect(() => {
     if (!isReady || !media) return undefined;
@@ -63,6 +67,10 @@ export function UploadProvider({ userId, agencyId, children }) {
   useEffect(() => {
     if (isOnline) queue.retryFailedUploads();
   }, [queue, isOnline]);
+
+  useEffect(() => {
+    if (isReady && isOnline) sendDiscardReport(api, agencyId);
+  }, [api, agencyId, isReady, isOnline]);
 
   return <UploadContext value={queue}>{children}</UploadContext>;
 }

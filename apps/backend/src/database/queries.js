@@ -30,6 +30,10 @@ export function queryEventsOfPerson(agencyId, personId, earliestStart = 0) {
     .orderBy('start', 'desc');
 }
 
+export function queryImportedEvents(agencyId) {
+  return getCollectionRef(agencyId, 'events').where('importUid', '>', '').orderBy('importUid');
+}
+
 export function queryEventCopies(agencyId) {
   return getCollectionRef(agencyId, 'participants').orderBy('start', 'desc');
 }
@@ -56,6 +60,12 @@ export function queryLogsByRecipient(agencyId, personId) {
 
 export function queryLogsBySender(agencyId, userId) {
   return getCollectionRef(agencyId, 'notificationLogs').where('sentBy', '==', userId);
+}
+
+export function queryUploadsOfRecord(agencyId, collection, recordId) {
+  return getCollectionRef(agencyId, 'uploads')
+    .where('collection', '==', collection)
+    .where('recordId', '==', recordId);
 }
 
 export function queryExpiredRecords(agencyId, collection, cutoff) {

@@ -57,3 +57,8 @@ export function getFormerParticipantsRef(agencyId, eventId) {
 export function getEventCopyRef(agencyId, eventId, personId) {
   return getRecordRef(agencyId, 'participants', getEventCopyId(eventId, personId));
 }
+
+/** `{ mediaKey, collection, recordId, deletedAt }`: a file that may be in the media store. */
+export function getUploadRef(agencyId, mediaKey) {
+  return getRecordRef(agencyId, 'uploads', encodeURIComponent(mediaKey));
+}

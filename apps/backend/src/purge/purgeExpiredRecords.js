@@ -4,6 +4,7 @@ import { readPages } from '../database/paging.js';
 import { queryExpiredRecords } from '../database/queries.js';
 import { getAgenciesRef } from '../database/references.js';
 import { purgeClosedAgency } from './purgeClosedAgency.js';
+import { purgeDiscardedUploads } from './purgeDiscardedUploads.js';
 import { purgeRecords } from './purgeRecords.js';
 
 async function purgeAgency(media, agencySnapshot, cutoff, onError) {
@@ -20,6 +21,7 @@ async function purgeAgency(media, agencySnapshot, cutoff, onError) {
       await purgeRecords(media, { agencyId, collection, refs, cutoff }).catch(onError);
     }
   }
+  await purgeDiscardedUploads(media, agencyId);
 }
 
 /** Removes what was deleted or closed RETENTION_DAYS ago. One failure does not stop the rest. */

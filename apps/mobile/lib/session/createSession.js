@@ -7,7 +7,7 @@ const EXPIRED_NOTICE = 'You were signed out. Sign in again to continue. Unsent c
 /**
  * Who is signed in. The store holds:
  * - `user`: `{ id, email, agencyId }` or null
- * - `ending`: `{ userId, keepQueue }` from a sign-out until `finishSignOut`, while local data is wiped
+ * - `ending`: `{ userId, agencyId, keepQueue }` while a sign-out wipes local data, until `finishSignOut`
  * - `notice`: why the last session ended, for the sign-in screen
  */
 export function createSession({ authClient, api }) {
@@ -30,7 +30,7 @@ export function createSession({ authClient, api }) {
     if (user)
       store.setState({
         user: null,
-        ending: { userId: user.id, keepQueue },
+        ending: { userId: user.id, agencyId: user.agencyId, keepQueue },
         notice,
         hasSignedOut: true,
       });

@@ -1,8 +1,8 @@
-import { getUnattachedMediaKeys, removeMediaFiles } from '@callboard/core/media';
+import { getUnattachedMediaKeys } from '@callboard/core/media';
 import { formatCount } from '@callboard/core/text';
 import { useConfirm, useSnackbar } from '@callboard/ui';
 import { useAccount, useActions, useStore } from '../../context/agency';
-import { useServices } from '../../context/services';
+import { useUploadQueue } from '../../context/uploads';
 
 const getOperationIds = (entries) => entries.map(({ operation }) => operation.id);
 
@@ -10,7 +10,7 @@ export function useRefusedActions() {
   const { retryOperations, discardOperations } = useActions();
   const account = useAccount();
   const store = useStore();
-  const { media } = useServices();
+  const { discardFiles } = useUploadQueue();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const showError = (error) => showSnackbar(error.message);
@@ -20,7 +20,7 @@ export function useRefusedActions() {
     const mediaKeys = entries.flatMap(({ operation }) =>
       getUnattachedMediaKeys(operation, store.getRecord(operation.collection, operation.recordId)),
     );
-    for (const mediaKey of mediaKeys) removeMediaFiles(media, mediaKey);
+    for (const mediaKey of mediaKeys) discardFiles(mediaKey);
   }
 
   return {

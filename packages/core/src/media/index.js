@@ -1,3 +1,4 @@
+export * from './discardedUploads.js';
 export * from './images.js';
 export * from './mediaFiles.js';
 export * from './mediaValues.js';

@@ -1,7 +1,6 @@
 import { createMediaKey, getThumbnailKey } from '../records/index.js';
 import { withTimeout } from '../timeout/index.js';
 import { getUploadFileError } from './images.js';
-import { removeMediaFiles } from './mediaFiles.js';
 
 const PUT_TIMEOUT_MS = 120_000;
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -22,8 +21,18 @@ const WAITING = { state: 'waiting', progress: 0, message: null };
  *
  * `storage` is durable and per account: listManifests(), saveUpload(manifest, files),
  * readFiles(id) -> { image, thumbnail } | null, and removeUpload(id).
+ *
+ * `registerUpload({ collection, mediaKey })` announces the files to the server before they are stored,
+ * and `discardFiles(mediaKey)` disposes of those that will not be attached.
  */
-export function createUploadQueue({ agencyId, storage, media, createId }) {
+export function createUploadQueue({
+  agencyId,
+  storage,
+  media,
+  createId,
+  registerUpload,
+  discardFiles,
+}) {
   const listeners = new Set();
   let uploads = [];
   // Null while the queue is stopped.
@@ -62,8 +71,9 @@ export function createUploadQueue({ agencyId, storage, media, createId }) {
     );
   }
 
-  async function putFiles({ id, mediaKey, mime }, { image, thumbnail }) {
+  async function putFiles({ id, collection, mediaKey, mime }, { image, thumbnail }) {
     const putFile = (key, file) => withTimeout(media.put(key, file), PUT_TIMEOUT_MS);
+    await registerUpload({ collection, mediaKey });
     await putFile(getThumbnailKey(mediaKey), { bytes: thumbnail, mime });
     updateUpload(id, { progress: PROGRESS.thumbnailUploaded });
     await putFile(mediaKey, { bytes: image, mime });
@@ -181,7 +191,7 @@ export function createUploadQueue({ agencyId, storage, media, createId }) {
       // Without stored files, another tab has completed the upload and the record names its key.
       const isUnattached = upload.state !== 'attaching' && (await storage.readFiles(id)) !== null;
       await storage.removeUpload(id);
-      if (isUnattached) currentAttempt.then(() => removeMediaFiles(media, upload.mediaKey));
+      if (isUnattached) currentAttempt.then(() => discardFiles(upload.mediaKey));
     },
   };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, mock, test } from 'node:test';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { getThumbnailKey, LIMITS } from '../records/index.js';
-import { createUploadQueue } from './index.js';
+import { createUploadQueue, removeMediaFiles } from './index.js';
 
 const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
 const PHOTO = { mime: 'image/jpeg', image: JPEG_BYTES, thumbnail: JPEG_BYTES };
@@ -14,6 +14,7 @@ let attachedKeys;
 let storage;
 let media;
 let records;
+let registerUpload;
 let idCount;
 
 const rejectPut = () => Promise.reject(new Error('Network request failed'));
@@ -24,6 +25,8 @@ async function startQueue() {
     agencyId: 'agency',
     storage,
     media,
+    registerUpload,
+    discardFiles: (mediaKey) => removeMediaFiles(media, mediaKey),
     createId: () => `id${(idCount += 1)}`,
   });
   await queue.start(records);
@@ -57,6 +60,7 @@ beforeEach(() => {
   remoteKeys = new Set();
   attachedKeys = [];
   idCount = 0;
+  registerUpload = mock.fn(async () => {});
   storage = {
     listManifests: async () => [...storedUploads.values()].map(({ manifest }) => manifest),
     saveUpload: async (manifest, files) => storedUploads.set(manifest.id, { manifest, files }),
@@ -155,6 +159,13 @@ test('a refused upload waits for a manual retry', async () => {
   queue.retryUpload(queue.getUploads()[0].id);
   await flushPromises();
   assert.equal(attachedKeys.length, 1);
+});
+
+test('no file is stored before the server has registered the upload', async () => {
+  registerUpload.mock.mockImplementationOnce(() => Promise.reject(new Error('Offline')));
+  const queue = await startQueue();
+  await addPhoto(queue);
+  assert.deepEqual([getStates(queue), remoteKeys.size], [['failed'], 0]);
 });
 
 test('discarding an upload in flight leaves no file and no key', async () => {

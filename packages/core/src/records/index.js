@@ -25,4 +25,5 @@ export {
   customValuesSchema,
   emailSchema,
   idSchema,
+  mediaKeySchema,
 } from './valueSchemas.js';

@@ -1,5 +1,12 @@
+export const MEDIA_COLLECTIONS = ['people', 'events'];
+
 export function createMediaKey({ agencyId, recordId, fileId, mime }) {
   return `${agencyId}/${recordId}/${fileId}.${mime === 'image/png' ? 'png' : 'jpg'}`;
+}
+
+export function parseMediaKey(mediaKey) {
+  const [agencyId, recordId] = mediaKey.split('/');
+  return { agencyId, recordId };
 }
 
 export function getThumbnailKey(mediaKey) {

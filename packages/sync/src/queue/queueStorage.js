@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '@callboard/core/collections';
-import { parseStoredJson, QUEUE_PREFIX } from '../accountStorage.js';
+import { createAccountStorage, parseStoredJson, QUEUE_PREFIX } from '../accountStorage.js';
 
 const QUEUE_FORMAT_VERSION = 1;
 const KEYS_PER_READ = 500;
@@ -32,6 +32,12 @@ export async function readEntries(storage) {
     });
   }
   return entries.sort((first, second) => first.sequence - second.sequence);
+}
+
+/** Returns an account's queued operations from the device's `storage`, without an engine. */
+export async function readQueuedOperations(storage, identity) {
+  const entries = await readEntries(createAccountStorage(storage, identity));
+  return entries.map(({ operation }) => operation).filter(({ kind }) => kind !== 'unreadable');
 }
 
 // A retry keeps the key of the first attempt, so that one write replaces the refused entry.
