@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { getThumbnailKey, HOUR_MS } from '@callboard/core/records';
+import { createCalendar, previewFile } from '../files/index.js';
 import {
   applyAs,
   assertRejectsWith,
@@ -117,6 +118,41 @@ describe('erasePerson', () => {
   test("removes a sender's name from their notices", async () => {
     await erasePerson(await agency.addUser({ role: 'admin' }), admin);
     assert.deepEqual(await listPathsContaining(agency, admin.fullName), []);
+  });
+
+  test("removes their name from the notices that an event's other participants got", async () => {
+    const colleague = await agency.addUser({ role: 'talent', fullName: 'Mei Tanaka' });
+    const event = await agency.addEvent({
+      title: 'Amara Okafor fitting',
+      people: [talent, colleague],
+    });
+    await callAs(admin, 'notifyParticipants', {
+      noticeId: 'fitting',
+      eventId: event.id,
+      message: 'Amara Okafor fitting updated: 5 May',
+    });
+    await erasePerson(admin, talent);
+    assert.deepEqual(await listPathsContaining(agency, 'Amara'), [`events/${event.id}`]);
+  });
+
+  test("removes their name from other participants' copies", async () => {
+    const colleague = await agency.addUser({ role: 'talent', fullName: 'Mei Tanaka' });
+    await agency.addEvent({ people: [talent, colleague] });
+    await agency.runTriggers();
+    await erasePerson(admin, talent);
+    await agency.runTriggers();
+    assert.deepEqual(await listPathsContaining(agency, 'Amara'), []);
+  });
+
+  test('removes them from the attendees that a calendar import listed in notes', async () => {
+    const attendee = `ATTENDEE;CN=Amara Okafor;PARTSTAT=DECLINED:mailto:${talent.email}`;
+    const { values } = await previewFile(
+      createCalendar(['UID:a', 'DTSTART:20270610T100000Z', attendee]),
+    );
+    await agency.addRecord('events', values[0]);
+    assert.match(values[0].agencyNotes, /Amara/);
+    await erasePerson(admin, talent);
+    assert.deepEqual(await listPathsContaining(agency, 'Amara'), []);
   });
 
   test('leaves only records marked deleted, which devices can sync', async () => {

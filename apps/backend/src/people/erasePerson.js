@@ -1,3 +1,4 @@
+import { removeAttendee } from '@callboard/core/people';
 import { withDefaults } from '@callboard/core/records';
 import { deletePendingInvite, readAccountsOfPeople } from '../accounts/accountStore.js';
 import { requireAdmin } from '../callables/authorization.js';
@@ -5,7 +6,7 @@ import { parseInput } from '../callables/createCallable.js';
 import { createError } from '../callables/errors.js';
 import { readDocuments, runTransaction, stampChanges } from '../database/documents.js';
 import { writeInPages } from '../database/paging.js';
-import { queryByPerson } from '../database/queries.js';
+import { queryByPerson, queryImportedEvents } from '../database/queries.js';
 import { getAccountRef, getAgencyRef, getRecordRef } from '../database/references.js';
 import { personInputSchema } from './personInput.js';
 import { removePersonData } from './removePersonData.js';
@@ -35,6 +36,18 @@ function deactivatePerson(caller, personId) {
   });
 }
 
+function removeImportedAttendee(person) {
+  const query = queryImportedEvents(person.agencyId).select('importUid', 'agencyNotes');
+  return writeInPages(query, (batch, snapshot) => {
+    const agencyNotes = removeAttendee(snapshot.get('agencyNotes'), person);
+    if (agencyNotes === snapshot.get('agencyNotes')) return;
+    // The precondition fails the call instead of overwriting a concurrent edit.
+    batch.update(snapshot.ref, stampChanges({ agencyNotes }), {
+      lastUpdateTime: snapshot.updateTime,
+    });
+  });
+}
+
 /** Devices cannot see a hard delete, so erased records stay blank until the purge removes them. */
 async function writeBlankRecords(agencyId, personId) {
   const tombstone = { deleted: true, deletedAt: Date.now(), erased: true };
@@ -55,5 +68,6 @@ export async function erasePerson({ caller, data, services }) {
   const { personId } = parseInput(personInputSchema, data);
   const person = await deactivatePerson(caller, personId);
   await removePersonData(services.media, person);
+  await removeImportedAttendee(person);
   await writeBlankRecords(caller.agencyId, personId);
 }

@@ -6,6 +6,7 @@ import { writeInPages } from '../database/paging.js';
 import { queryEventsOfPerson, queryLogsByRecipient } from '../database/queries.js';
 import { getCollectionRef } from '../database/references.js';
 import { removeRecordMedia } from '../media/removeMedia.js';
+import { redactNotices } from '../notices/redactNotices.js';
 import { deleteReaderDocuments } from '../sharing/fanOut.js';
 
 // Each entry is removed with a field transform, which cannot overwrite a concurrent edit.
@@ -52,6 +53,8 @@ export async function removePersonData(media, person) {
     await deleteSignIn(account.id);
     await deleteAccountData(agencyId, account.id);
   }
+  // Before the entries are removed, since it finds the person's events by them.
+  await redactNotices(person);
   await removeParticipantEntries(agencyId, personId);
   await removeTemplateEntries(agencyId, personId);
   await removeLogEntries(agencyId, personId);

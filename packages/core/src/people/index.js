@@ -1,3 +1,4 @@
+export * from './attendeeNotes.js';
 export * from './contactUrls.js';
 export * from './deletion.js';
 export * from './photos.js';

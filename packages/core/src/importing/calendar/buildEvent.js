@@ -1,3 +1,4 @@
+import { ATTENDEE_LABELS, formatAttendee } from '../../people/index.js';
 import {
   createParticipant,
   getCustomValueError,
@@ -14,10 +15,6 @@ const STATUSES = new Map([
   ['CANCELLED', 'cancelled'],
 ]);
 
-function formatAttendee({ name, email }) {
-  return name && email && name !== email ? `${name} (${email})` : name || email;
-}
-
 const formatList = (label, items) => (items.length > 0 ? `${label}: ${items.join(', ')}` : '');
 
 function linkParticipants(attendees, findPerson) {
@@ -30,8 +27,8 @@ function linkParticipants(attendees, findPerson) {
   }
   const declinedAttendees = attendees.filter(({ hasDeclined }) => hasDeclined);
   const noteLines = [
-    formatList('Not in People', unlinkedAttendees.map(formatAttendee).filter(Boolean)),
-    formatList('Declined', declinedAttendees.map(formatAttendee)),
+    formatList(ATTENDEE_LABELS.unlinked, unlinkedAttendees.map(formatAttendee).filter(Boolean)),
+    formatList(ATTENDEE_LABELS.declined, declinedAttendees.map(formatAttendee)),
   ];
   return { participants, noteLines };
 }
