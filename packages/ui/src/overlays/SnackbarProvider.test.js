@@ -5,6 +5,10 @@ import { renderWithKit } from '../../../../test/native/support/renderWithKit';
 import { AppButton } from '../controls/AppButton';
 import { useSnackbar } from './SnackbarProvider';
 
+// The snackbar's animation and timeout would otherwise run after the test.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function Trigger({ message, options }) {
   const showSnackbar = useSnackbar();
   return <AppButton label="Show" onPress={() => showSnackbar(message, options)} />;
