@@ -1,5 +1,13 @@
 import { cutBackend, readDeviceStorage, restoreBackend } from './support/connection.js';
-import { adminSdk, createTestAgency, expect, signIn, submitSignIn, test } from './support/index.js';
+import {
+  adminSdk,
+  createTestAgency,
+  expect,
+  getLocalTime,
+  signIn,
+  submitSignIn,
+  test,
+} from './support/index.js';
 import { getButton, getField, getVisibleText } from './support/locators.js';
 
 // The back-off after a silent loss of the backend reaches 30 s.
@@ -79,6 +87,21 @@ test('Offline: an edit and a photo survive a restart and arrive once', async ({
     .toHaveLength(1);
   expect(await agency.getRecord('events', event.id)).toMatchObject({ revision: 2 });
   await expect(getVisibleText(page, 'Spring campaign')).toBeVisible();
+});
+
+test('Offline: an older event opens with its unsent edit after a restart', async ({
+  page,
+  context,
+  agency,
+}) => {
+  const event = await agency.addEvent({ title: 'Last season', start: getLocalTime(-200, '10:00') });
+  await signIn(page, await agency.addUser({ role: 'staff' }), `/events/${event.id}`);
+  await context.route('**/applyOperations', (route) => route.abort());
+  await editEventField(page, 'Title', 'Summer campaign');
+
+  await cutBackend(context);
+
+  await expect(page.getByRole('heading', { name: 'Summer campaign' })).toBeVisible();
 });
 
 test('Offline: two tabs share one queue, and the second takes over', async ({
