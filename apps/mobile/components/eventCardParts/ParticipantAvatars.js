@@ -1,12 +1,11 @@
-import { Avatar, createThemedStyles } from '@callboard/ui';
-import { View } from 'react-native';
+import { Avatar } from '@callboard/ui';
+import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../PersonAvatar';
 
 const MAX_AVATAR_COUNT = 4;
 const AVATAR_SIZE = 30;
 
 export function ParticipantAvatars({ event, personIds }) {
-  const styles = useStyles();
   const shownIds =
     personIds.length > MAX_AVATAR_COUNT ? personIds.slice(0, MAX_AVATAR_COUNT - 1) : personIds;
   const hiddenCount = personIds.length - shownIds.length;
@@ -19,17 +18,18 @@ export function ParticipantAvatars({ event, personIds }) {
           personId={personId}
           name={event.participants[personId].name}
           size={AVATAR_SIZE}
+          hasRing
           style={styles.avatar}
         />
       ))}
       {hiddenCount > 0 && (
-        <Avatar initials={`+${hiddenCount}`} size={AVATAR_SIZE} style={styles.avatar} />
+        <Avatar initials={`+${hiddenCount}`} size={AVATAR_SIZE} hasRing style={styles.avatar} />
       )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', paddingLeft: 3 },
-  avatar: { marginLeft: -5, borderWidth: 2, borderColor: colors.surface },
-}));
+  avatar: { marginLeft: -5 },
+});

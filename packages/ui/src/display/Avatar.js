@@ -4,6 +4,7 @@ import { fonts, radii } from '../theme/scales';
 import { useAppTheme } from '../theme/themeContext';
 
 const AVATAR_TONES = ['primary', 'accent', 'teal', 'violet'];
+const RING_WIDTH = 2;
 
 function pickTone(colorKey) {
   let checksum = 0;
@@ -12,38 +13,52 @@ function pickTone(colorKey) {
 }
 
 /** The initials stay under the photo, so they show while it loads and if it fails. */
-export function Avatar({ initials, colorKey, uri, size = 40, style }) {
-  const { background, text } = useAppTheme().tones[pickTone(colorKey ?? initials)];
-  return (
-    <View
+export function Avatar({ initials, colorKey, uri, size = 40, hasRing = false, style }) {
+  const { colors, tones } = useAppTheme();
+  const { background, text } = tones[pickTone(colorKey ?? initials)];
+  const ringWidth = hasRing ? RING_WIDTH : 0;
+  const discStyle = {
+    width: size,
+    height: size,
+    fontSize: Math.round(size * 0.37),
+    lineHeight: size - 2 * ringWidth,
+    color: text,
+    backgroundColor: background,
+    ...(hasRing && { borderColor: colors.surface }),
+  };
+  // The Text also draws the disc, because list rows render many.
+  const disc = (
+    <Text
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: background }, style]}
+      allowFontScaling={false}
+      style={[discStyle, styles.disc, hasRing && styles.ring, !uri && style]}
     >
-      <Text
-        allowFontScaling={false}
-        style={[styles.initials, { color: text, fontSize: Math.round(size * 0.37) }]}
-      >
-        {initials}
-      </Text>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          accessibilityLabel=""
-          contentPosition="top"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {initials}
+    </Text>
+  );
+  if (!uri) return disc;
+
+  return (
+    <View aria-hidden style={[{ width: size, height: size }, style]}>
+      {disc}
+      <Image
+        source={{ uri }}
+        recyclingKey={uri}
+        accessibilityLabel=""
+        contentPosition="top"
+        style={[styles.photo, { margin: ringWidth }]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
+  disc: {
+    flexShrink: 0,
+    fontFamily: fonts.bold,
+    textAlign: 'center',
     borderRadius: radii.full,
   },
-  initials: { fontFamily: fonts.bold },
+  ring: { borderWidth: RING_WIDTH },
+  photo: { ...StyleSheet.absoluteFill, borderRadius: radii.full },
 });
