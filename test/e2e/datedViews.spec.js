@@ -81,6 +81,56 @@ test('Planner: a page that is rendered ahead takes focus only once it is shown',
   await expect(block).toBeFocused();
 });
 
+test('Planner: a day that is chosen with the keyboard keeps the focus', async ({
+  page,
+  agency,
+}) => {
+  await openViewAt(page, agency.admin, 'Planner');
+
+  await page.getByRole('radio', { name: 'Thursday 6 May 2038' }).press('Space');
+
+  await expect(getSelectedDay(page)).toHaveAccessibleName('Thursday 6 May 2038');
+  await expect(getSelectedDay(page)).toBeFocused();
+});
+
+test('Planner: a long block keeps its title in view after scrolling', async ({ page, agency }) => {
+  await agency.addEvent({ title: 'Lookbook', start: parseTime('09:00'), end: parseTime('20:00') });
+  await openViewAt(page, agency.admin, 'Planner');
+  const nowLine = page.getByRole('img', { name: 'Now, 09:00' });
+  await expect(nowLine).toBeInViewport();
+
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 300);
+
+  await expect(nowLine).not.toBeInViewport();
+  await expect(page.getByText('Lookbook')).toBeInViewport();
+});
+
+for (const [view, text, expectedLabel] of [
+  ['Planner', 'Lookbook', 'Lookbook, 10:00–12:00'],
+  ['Planner', 'Sun', 'Sunday 9 May 2038'],
+  ['Scheduler', 'Lookbook', 'Lookbook, 10:00–12:00, Wed 5 May'],
+  ['Scheduler', 'Amara O.', 'Amara Okafor'],
+  ['Calendar', '23', 'Sunday 23 May 2038, no events'],
+]) {
+  test(`${view}: "${text}" lies under its own touch target`, async ({ page, agency }) => {
+    const amara = await agency.addPerson({ fullName: 'Amara Okafor' });
+    await agency.addEvent({ title: 'Lookbook', start: parseTime('10:00'), people: [amara] });
+    await openViewAt(page, agency.admin, view);
+
+    const getLabelOverText = () =>
+      page
+        .getByText(text, { exact: true })
+        .first()
+        .evaluate((element) => {
+          const { x, y, width, height } = element.getBoundingClientRect();
+          return document.elementFromPoint(x + width / 2, y + height / 2).ariaLabel;
+        });
+
+    await expect.poll(getLabelOverText).toBe(expectedLabel);
+  });
+}
+
 test('Scheduler: options, call times and book-outs show on their rows', async ({
   page,
   agency,

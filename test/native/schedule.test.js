@@ -50,7 +50,7 @@ test.each([
     const server = await renderView(viewName);
     renderSpy.mockClear();
 
-    await act(async () => server.updateRecord('events', 'Denim', { status: 'draft' }));
+    await act(async () => server.updateRecord('events', 'Denim', { typeId: 'show' }));
     await advanceTime(1000);
 
     const rowIds = renderSpy.mock.calls.map(([props]) => getRowId(props));
@@ -60,11 +60,21 @@ test.each([
 
 test('the next page is rendered ahead, hidden from accessibility until it is shown', async () => {
   await renderView('Planner');
-  expect(screen.queryByText('Runway')).toBeNull();
-  const hiddenTitle = screen.getByText('Runway', { includeHiddenElements: true });
+  expect(screen.queryByLabelText(/^Runway/)).toBeNull();
+  const hiddenBlock = screen.getByLabelText(/^Runway/, { includeHiddenElements: true });
 
   pressButton('Next day');
-  expect(screen.getByText('Runway') === hiddenTitle).toBe(true);
+  expect(screen.getByLabelText(/^Runway/) === hiddenBlock).toBe(true);
+});
+
+test('a block that reuses the views of the previous page opens its own event', async () => {
+  await renderView('Planner', '2027-01-12T09:00');
+  pressButton('Thursday 14 January 2027');
+  pressButton('Friday 15 January 2027');
+
+  pressButton(/^Runway/);
+
+  expect(await screen.findByRole('heading', { name: 'Runway' })).toBeOnTheScreen();
 });
 
 test('the view tree does not grow over 200 page turns', async () => {

@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 
-const FIRST_PAGE_SIZE = 30;
+const DEFAULT_INITIAL_LIMIT = 30;
 
 /** Returns `[limit, extendLimit]` for an endless list. A new `resetKey` goes back to the first page. */
-export function usePageLimit(resetKey) {
-  const [extension, setExtension] = useState({ resetKey, limit: FIRST_PAGE_SIZE });
-  const limit = extension.resetKey === resetKey ? extension.limit : FIRST_PAGE_SIZE;
+export function usePageLimit(resetKey, initialLimit = DEFAULT_INITIAL_LIMIT) {
+  const [extension, setExtension] = useState({ resetKey, limit: initialLimit });
+  const limit = extension.resetKey === resetKey ? extension.limit : initialLimit;
   // Each extension repeats the query, so doubling keeps the total cost linear.
   const extendLimit = useCallback(
     () => setExtension({ resetKey, limit: limit * 2 }),

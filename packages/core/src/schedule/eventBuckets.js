@@ -1,3 +1,4 @@
+import { getOrInsert } from '../collections/index.js';
 import { DAY_MS, isOnEvent } from '../records/index.js';
 import { hasOverlap } from '../time/index.js';
 import { compareEntries, createEventBooking, createEventEntry } from './entries.js';
@@ -24,6 +25,7 @@ class DayBucket {
 
   clearGrouping() {
     this.eventsByPerson = null;
+    this.bookingsByPerson = null;
   }
 
   add(entry) {
@@ -42,14 +44,20 @@ class DayBucket {
     return this.sortedEntries;
   }
 
-  getPersonEvents(personId) {
+  /** Caches the bookings, because each of a person's blocks reads them all to find its conflicts. */
+  getPersonBookings(personId) {
     this.eventsByPerson ??= groupEventsByPerson(this.entries);
-    return this.eventsByPerson.get(personId) ?? [];
+    this.bookingsByPerson ??= new Map();
+    return getOrInsert(this.bookingsByPerson, personId, () =>
+      (this.eventsByPerson.get(personId) ?? []).map((event) => createEventBooking(event, personId)),
+    );
   }
 
-  /** Equals `getPersonEvents`, and costs less if only one person is looked up. */
-  filterPersonEvents(personId) {
-    return this.entries.filter(({ event }) => isOnEvent(event, personId)).map(({ event }) => event);
+  /** Equals `getPersonBookings`, and costs less if only one person is looked up. */
+  filterPersonBookings(personId) {
+    return this.entries
+      .filter(({ event }) => isOnEvent(event, personId))
+      .map(({ event }) => createEventBooking(event, personId));
   }
 
   /** An entry is in every bucket that it touches; only the first one within `interval` reports it. */
@@ -125,14 +133,14 @@ export function createEventBuckets(events) {
   }
 
   /** Groups `bucket` by person, and evicts the oldest grouping beyond MAX_GROUPED_BUCKET_COUNT. */
-  function getGroupedPersonEvents(bucket, personId) {
+  function getGroupedPersonBookings(bucket, personId) {
     groupedBuckets.add(bucket);
     if (groupedBuckets.size > MAX_GROUPED_BUCKET_COUNT) {
       const [oldestBucket] = groupedBuckets;
       groupedBuckets.delete(oldestBucket);
       oldestBucket.clearGrouping();
     }
-    return bucket.getPersonEvents(personId);
+    return bucket.getPersonBookings(personId);
   }
 
   /** Runs for each participant of each visible event, so it avoids intermediate arrays. */
@@ -140,11 +148,10 @@ export function createEventBuckets(events) {
     const bookings = [];
     const isLongInterval = interval.end - interval.start > MAX_GROUPED_DAY_COUNT * DAY_MS;
     for (const bucket of getBuckets(interval)) {
-      const personEvents = isLongInterval
-        ? bucket.filterPersonEvents(personId)
-        : getGroupedPersonEvents(bucket, personId);
-      for (const event of personEvents) {
-        const booking = createEventBooking(event, personId);
+      const personBookings = isLongInterval
+        ? bucket.filterPersonBookings(personId)
+        : getGroupedPersonBookings(bucket, personId);
+      for (const booking of personBookings) {
         if (bucket.isFirstBucketOf(booking, interval)) bookings.push(booking);
       }
     }

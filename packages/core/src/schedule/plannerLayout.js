@@ -7,10 +7,19 @@ const MAX_LEAD_HOURS = 3;
 
 const coversDay = (entry, day) => entry.start <= day.start && entry.end >= day.end;
 
-/** Returns the events, then the book-outs, that cover the whole of `dayKey`. */
-export function getAllDayEntries(index, { dayKey, personId }) {
+export function hasAllDayEntries(index, { dayKey, personId }) {
   const day = getDaysInterval(dayKey);
-  return index.getEntries(day, personId).filter((entry) => coversDay(entry, day));
+  return index.getEntries(day, personId).some((entry) => coversDay(entry, day));
+}
+
+/** Returns the `packLanes` blocks of the events, then the book-outs, that cover the whole of `dayKey`. */
+export function getAllDayBlocks(index, { dayKey, personId, maxLaneCount }) {
+  const day = getDaysInterval(dayKey);
+  const items = index
+    .getEntries(day, personId)
+    .filter((entry) => coversDay(entry, day))
+    .map((entry) => ({ start: 0, end: MINUTES_PER_DAY, entry }));
+  return packLanes(items, { maxLaneCount, overflowLength: MINUTES_PER_DAY });
 }
 
 /**
@@ -39,4 +48,9 @@ export function getPlannerStartHour(index, { dayKey, personId, now }) {
   if (focusTime === undefined) return WORKDAY_START_HOUR;
   const focusHour = Math.floor(getMinuteOfDay(focusTime) / 60);
   return Math.min(focusHour, Math.max(WORKDAY_START_HOUR, focusHour - MAX_LEAD_HOURS));
+}
+
+/** Moves the title of a block that starts above `topMinute` into view, leaving it `minMinutes` of room. */
+export function getTitleMinute({ start, end }, { topMinute, minMinutes }) {
+  return Math.max(start, Math.min(topMinute, end - minMinutes));
 }

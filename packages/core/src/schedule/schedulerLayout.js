@@ -1,3 +1,4 @@
+import { PERSON_KINDS } from '../records/index.js';
 import { getDayStart, getMinuteOfDay, listDays, MINUTES_PER_DAY } from '../time/index.js';
 import { packLanes } from './lanes.js';
 
@@ -45,10 +46,21 @@ export function getSchedulerBlocks(index, personIds, span) {
   });
 }
 
-/** Returns those of `personIds` who have an event or a book-out in `interval`. */
-export function filterBookedPersonIds(index, personIds, interval) {
-  const bookedIds = new Set(index.getAllBookings(interval).map(({ personId }) => personId));
-  return personIds.filter((personId) => bookedIds.has(personId));
+/**
+ * Returns the ids of the first `rowLimit` of `people`, by kind and then in their given order. With a
+ * `bookedInterval`, it skips those who have no event or book-out in it.
+ */
+export function getSchedulerRowIds(index, people, { rowLimit, bookedInterval = null }) {
+  const bookedIds =
+    bookedInterval && new Set(index.getAllBookings(bookedInterval).map(({ personId }) => personId));
+  const rowIds = [];
+  for (const kind of PERSON_KINDS) {
+    for (const person of people) {
+      if (rowIds.length === rowLimit) return rowIds;
+      if (person.kind === kind && (!bookedIds || bookedIds.has(person.id))) rowIds.push(person.id);
+    }
+  }
+  return rowIds;
 }
 
 /** Returns the top of each row, followed by the total height. */

@@ -17,10 +17,9 @@ import {
 } from '../time/index.js';
 import {
   describeEntry,
-  filterBookedPersonIds,
   formatDaySummary,
   getAgenda,
-  getAllDayEntries,
+  getAllDayBlocks,
   getCardTimes,
   getColumnPosition,
   getDaySummary,
@@ -28,6 +27,8 @@ import {
   getPlannerBlocks,
   getPlannerStartHour,
   getSchedulerBlocks,
+  getSchedulerRowIds,
+  getTitleMinute,
   groupEventIdsByType,
 } from './index.js';
 
@@ -43,7 +44,7 @@ function assertDaysInEveryView(index, candidateDays, expectedDays) {
   const checksByView = {
     upcoming: (dayKey) => agendaDays.includes(dayKey),
     planner: (dayKey) =>
-      getAllDayEntries(index, { dayKey }).length +
+      getAllDayBlocks(index, { ...PLANNER, dayKey }).length +
         getPlannerBlocks(index, { dayKey, ...PLANNER }).length >
       0,
     scheduler: (firstDay) => getRowBlocks(index, { firstDay }).length > 0,
@@ -163,10 +164,35 @@ test('booked people are those with an event or a book-out in the interval', () =
     ],
     bookOuts: [buildBookOut('dentist', interval, { personId: 'mei' })],
   });
-  assert.deepEqual(filterBookedPersonIds(index, ['amara', 'jonas', 'mei'], interval), [
-    'amara',
-    'mei',
-  ]);
+  const people = ['amara', 'jonas', 'mei'].map((id) => ({ id, kind: 'talent' }));
+  const rowIds = getSchedulerRowIds(index, people, { rowLimit: 2, bookedInterval: interval });
+  assert.deepEqual(rowIds, ['amara', 'mei']);
+});
+
+test('all-day entries beyond the lane limit fold into the last lane', () => {
+  const events = ['a', 'b', 'c', 'd'].map((id) => buildEvent(id, createAllDayInterval(TEST_DAY)));
+  const { index } = createSchedule({ events });
+  const blocks = getAllDayBlocks(index, { ...PLANNER, dayKey: TEST_DAY });
+  const idsByLane = blocks.map(({ items }) => items.map(({ entry }) => entry.id));
+  assert.deepEqual(idsByLane, [['a'], ['b'], ['c', 'd']]);
+});
+
+for (const [topMinute, expectedMinute] of [
+  [480, 600],
+  [720, 720],
+  [950, 915],
+]) {
+  test(`scrolled to minute ${topMinute}, a block from 600 to 960 has its title at ${expectedMinute}`, () => {
+    const titleMinute = getTitleMinute({ start: 600, end: 960 }, { ...PLANNER, topMinute });
+    assert.equal(titleMinute, expectedMinute);
+  });
+}
+
+test('the Scheduler lists talents first, up to the row limit', () => {
+  const { index } = createSchedule({});
+  const kindsById = { atelier: 'client', bea: 'staff', jonas: 'talent', mei: 'talent' };
+  const people = Object.entries(kindsById).map(([id, kind]) => ({ id, kind }));
+  assert.deepEqual(getSchedulerRowIds(index, people, { rowLimit: 3 }), ['jonas', 'mei', 'bea']);
 });
 
 test('groups hold only the filtered person’s events, by type', () => {

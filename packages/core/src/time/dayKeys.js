@@ -60,3 +60,7 @@ export function getWeekday(dayKey) {
 export function getWeekStart(dayKey, firstWeekday) {
   return addDays(dayKey, -((getWeekday(dayKey) - firstWeekday + 7) % 7));
 }
+
+export function listDaysOfWeek(dayKey, firstWeekday) {
+  return listDays(getWeekStart(dayKey, firstWeekday), 7);
+}

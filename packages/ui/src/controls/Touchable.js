@@ -3,13 +3,20 @@ import { DISABLED_OPACITY } from '../theme/scales';
 import { getKeyboardProps } from './getKeyboardProps';
 
 /** A Pressable that shows its pressed and disabled states. */
-export function Touchable({ role = 'button', disabled, onPress, style, ...pressableProps }) {
+export function Touchable({
+  role = 'button',
+  disabled,
+  onPress,
+  style,
+  pressedStyle = styles.pressed,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onPress={onPress}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
       {...getKeyboardProps({ role, disabled, onPress })}
       {...pressableProps}
     />

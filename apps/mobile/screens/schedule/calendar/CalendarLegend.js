@@ -3,16 +3,14 @@ import { AppText, spacing } from '@callboard/ui';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../../context/agency';
-import { useEventType } from '../../../hooks/useEventType';
-import { TypeMark } from './TypeMark';
+import { useMarkStyles } from './useMarkStyles';
 
 const MARKED_STATUSES = ['draft', 'done', 'cancelled'];
 
-function LegendItem({ label, typeId, status }) {
-  const { tint } = useEventType(typeId);
+function LegendItem({ label, markStyle }) {
   return (
     <View style={styles.item}>
-      <TypeMark color={tint.solid} status={status} />
+      <View style={markStyle} />
       <AppText variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
@@ -21,17 +19,26 @@ function LegendItem({ label, typeId, status }) {
 }
 
 export const CalendarLegend = memo(function CalendarLegend() {
+  const getMarkStyle = useMarkStyles();
   const eventTypes = useRecords('eventTypes');
   return (
     <View aria-hidden style={styles.legend}>
       <View style={styles.row}>
         {eventTypes.map(({ id, name }) => (
-          <LegendItem key={id} label={name} typeId={id} status="confirmed" />
+          <LegendItem
+            key={id}
+            label={name}
+            markStyle={getMarkStyle({ typeId: id, status: 'confirmed' })}
+          />
         ))}
       </View>
       <View style={styles.row}>
         {MARKED_STATUSES.map((status) => (
-          <LegendItem key={status} label={EVENT_STATUS_LABELS[status]} status={status} />
+          <LegendItem
+            key={status}
+            label={EVENT_STATUS_LABELS[status]}
+            markStyle={getMarkStyle({ status })}
+          />
         ))}
       </View>
     </View>

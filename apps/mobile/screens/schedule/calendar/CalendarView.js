@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { DateToolbar } from '../dated/DateToolbar';
+import { Deferred } from '../dated/Deferred';
 import { WeekdayRow } from '../dated/MonthGrid';
 import { PageProvider } from '../dated/pageContext';
 import { PageStack } from '../dated/PageStack';
@@ -11,7 +12,9 @@ import { RangeNotice } from '../dated/RangeNotice';
 import { SwipeArea } from '../dated/SwipeArea';
 import { useDayNavigation } from '../dated/useDayNavigation';
 import { CalendarLegend } from './CalendarLegend';
+import { MonthFrame } from './MonthFrame';
 import { MonthPage } from './MonthPage';
+import { MonthTargets } from './MonthTargets';
 
 const CalendarLayout = memo(function CalendarLayout({ personId, dayNavigation, onOpenDay }) {
   const { firstWeekday } = useTimeFormat();
@@ -21,14 +24,13 @@ const CalendarLayout = memo(function CalendarLayout({ personId, dayNavigation, o
         <DateToolbar formatTitle={formatMonth} pageName="month" dayNavigation={dayNavigation} />
         <RangeNotice getRange={(month) => getMonthGridRange(month, firstWeekday)} />
         <WeekdayRow />
-        <SwipeArea dayNavigation={dayNavigation} style={styles.pages}>
-          <PageStack
-            key={personId}
-            shiftPage={addMonths}
-            renderPage={(month) => (
-              <MonthPage month={month} personId={personId} onSelect={onOpenDay} />
-            )}
-          />
+        <SwipeArea dayNavigation={dayNavigation}>
+          <MonthFrame>
+            <PageStack renderPage={(month) => <MonthPage month={month} personId={personId} />} />
+            <Deferred>
+              <MonthTargets personId={personId} onSelect={onOpenDay} />
+            </Deferred>
+          </MonthFrame>
         </SwipeArea>
       </Panel>
       <CalendarLegend />
@@ -39,7 +41,7 @@ const CalendarLayout = memo(function CalendarLayout({ personId, dayNavigation, o
 export function CalendarView({ day, personId, onDayChange, onOpenDay }) {
   const dayNavigation = useDayNavigation(day, addMonths, onDayChange);
   return (
-    <PageProvider page={getMonthStart(day)}>
+    <PageProvider page={getMonthStart(day)} shiftPage={addMonths} resetKey={personId}>
       <CalendarLayout personId={personId} dayNavigation={dayNavigation} onOpenDay={onOpenDay} />
     </PageProvider>
   );
@@ -55,6 +57,4 @@ const styles = StyleSheet.create({
     paddingBottom: FAB_CLEARANCE,
   },
   panel: { paddingBottom: spacing.xs },
-  // A hidden six-week month must not extend the scroll area.
-  pages: { overflow: 'hidden' },
 });

@@ -1,44 +1,34 @@
-import { getDaySummary } from '@callboard/core/schedule';
-import { getMonthGridRange, listDays } from '@callboard/core/time';
+import { useAppTheme } from '@callboard/ui';
 import { memo } from 'react';
-import { useScheduleQuery } from '../../../context/schedule';
-import { useEventTypeLookup } from '../../../hooks/useEventType';
 import { useToday } from '../../../hooks/useNow';
-import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { MonthGrid } from '../dated/MonthGrid';
 import { CalendarDay } from './CalendarDay';
+import { useDaySummaries } from './useDaySummaries';
+import { useMarkStyles } from './useMarkStyles';
+import { useMonthTheme } from './useMonthTheme';
 
-function addMarkColors(summary, getEventType) {
-  const marks = summary.marks.map((mark) => ({
-    ...mark,
-    color: getEventType(mark.typeId).tint.solid,
-  }));
-  return { ...summary, marks };
-}
+const MAX_MARK_COUNT = 6;
 
-export const MonthPage = memo(function MonthPage({ month, personId, onSelect }) {
+/** Draws the days of `month`. MonthTargets takes the taps and labels them. */
+export const MonthPage = memo(function MonthPage({ month, personId }) {
   const today = useToday();
-  const { firstWeekday } = useTimeFormat();
-  const getEventType = useEventTypeLookup();
-  const { firstDay, dayCount } = getMonthGridRange(month, firstWeekday);
-  const summariesByDay = useScheduleQuery(
-    (index) =>
-      Object.fromEntries(
-        listDays(firstDay, dayCount).map((dayKey) => [
-          dayKey,
-          addMarkColors(getDaySummary(index, dayKey, personId), getEventType),
-        ]),
-      ),
-    [firstDay, dayCount, personId, getEventType],
+  const { dark } = useAppTheme();
+  const theme = useMonthTheme();
+  const getMarkStyle = useMarkStyles();
+  const markedDates = Object.fromEntries(
+    useDaySummaries(month, personId).map(([dayKey, { marks }]) => [
+      dayKey,
+      { markStyles: marks.slice(0, MAX_MARK_COUNT).map(getMarkStyle) },
+    ]),
   );
   return (
     <MonthGrid
-      // The library reads the current date only when it renders.
-      key={today}
+      // The library reads the current date only when it renders, and the theme when it mounts.
+      key={`${today} ${dark}`}
       month={month}
-      markedDates={summariesByDay}
+      theme={theme}
+      markedDates={markedDates}
       dayComponent={CalendarDay}
-      onSelect={onSelect}
     />
   );
 });

@@ -1,11 +1,9 @@
-import { AppText, Icon, IconAction, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
+import { AppText, IconAction, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../hooks/useNow';
 import { JumpToDateDialog } from './JumpToDateDialog';
-import { usePage } from './pageContext';
-
-const MENU_ICON = <Icon name="menu-down" size={18} color="textSecondary" />;
+import { TitleButton } from './TitleButton';
 
 function TodayButton({ onSelect }) {
   const today = useToday();
@@ -14,18 +12,6 @@ function TodayButton({ onSelect }) {
       <AppText variant="label" color="primary">
         Today
       </AppText>
-    </Touchable>
-  );
-}
-
-function TitleButton({ formatTitle, onPress }) {
-  const title = formatTitle(usePage());
-  return (
-    <Touchable aria-label={`${title}, jump to date`} onPress={onPress} style={styles.titleButton}>
-      <AppText accessibilityLiveRegion="polite" variant="bodyStrong" style={styles.title}>
-        {title}
-      </AppText>
-      {MENU_ICON}
     </Touchable>
   );
 }
@@ -79,15 +65,6 @@ const styles = StyleSheet.create({
     maxWidth: 240,
     marginLeft: -spacing.sm,
   },
-  titleButton: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: TOUCH_TARGET,
-  },
-  // The title can extend over the padding of the arrow beside it before it wraps.
-  title: { flexShrink: 1, marginLeft: -spacing.sm, textAlign: 'center' },
   todayButton: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,

@@ -10,6 +10,7 @@ export function DayNumber({ value, isToday, isSelected, isOutsideMonth, style })
   const hasDisc = isToday || isSelected;
   const number = (
     <Text
+      aria-hidden
       maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
       style={[
         styles.number,

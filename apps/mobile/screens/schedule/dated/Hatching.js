@@ -1,12 +1,15 @@
+import { radii } from '@callboard/ui';
 import { Image, StyleSheet } from 'react-native';
 import hatchingTile from './hatching.png';
 
-/** Fills its parent with the diagonal stripes that mark a book-out. */
-export function Hatching() {
-  return <Image aria-hidden source={hatchingTile} resizeMode="repeat" style={styles.pattern} />;
+/** The diagonal stripes that mark a book-out. `style` gives their absolute frame. */
+export function Hatching({ style }) {
+  return (
+    <Image aria-hidden source={hatchingTile} resizeMode="repeat" style={[styles.pattern, style]} />
+  );
 }
 
 const styles = StyleSheet.create({
   // An Image otherwise takes the size of its source.
-  pattern: { position: 'absolute', inset: 0, width: 'auto', height: 'auto' },
+  pattern: { position: 'absolute', width: 'auto', height: 'auto', borderRadius: radii.sm },
 });

@@ -39,7 +39,7 @@ export function JumpToDateDialog({ day, onSelect, onDismiss }) {
             month={month}
             markedDates={{ [day]: { selected: true } }}
             dayComponent={PickerDay}
-            onSelect={onSelect}
+            onDayPress={({ dateString }) => onSelect(dateString)}
           />
         </View>
       </View>

@@ -1,6 +1,6 @@
 import { listWeekdayNames } from '@callboard/core/time';
 import { AppText, spacing } from '@callboard/ui';
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
@@ -29,10 +29,9 @@ export const WeekdayRow = memo(function WeekdayRow() {
   );
 });
 
-/** The days of one month, without a header. `onSelect` receives a day key. */
-export function MonthGrid({ month, onSelect, ...calendarProps }) {
+/** The days of one month, without a header. */
+export function MonthGrid({ month, ...calendarProps }) {
   const { firstWeekday } = useTimeFormat();
-  const selectDate = useCallback(({ dateString }) => onSelect(dateString), [onSelect]);
   return (
     <Calendar
       // A mounted Calendar announces each month change, even on a page that is hidden.
@@ -41,7 +40,6 @@ export function MonthGrid({ month, onSelect, ...calendarProps }) {
       firstDay={firstWeekday}
       disableMonthChange
       customHeader={NoHeader}
-      onDayPress={selectDate}
       theme={CALENDAR_THEME}
       style={styles.calendar}
       {...calendarProps}

@@ -1,29 +1,36 @@
-import { createThemedStyles, radii, Touchable, typography } from '@callboard/ui';
+import { createThemedStyles, radii, typography } from '@callboard/ui';
 import { Text } from 'react-native';
+import { Deferred } from './Deferred';
+import { TapTarget } from './TapTarget';
 
-/** Stands for `entries` that have no room, and lists them under `title` when pressed. */
-export function OverflowBlock({ title, entries, isNarrow, actions, style }) {
+/** Stands for the items of `block`, and lists them under `title` when pressed. */
+export function OverflowBlock({ title, block, isNarrow, frames, actions }) {
   const styles = useStyles();
+  const entries = block.items.map((item) => item.entry);
   const label = `+${entries.length} more`;
   return (
-    <Touchable
-      aria-label={`${label}, ${title}`}
-      onPress={() => actions.showEntries(title, entries)}
-      style={style}
-    >
-      <Text style={styles.block}>{isNarrow ? `+${entries.length}` : label}</Text>
-    </Touchable>
+    <>
+      <Text aria-hidden style={[frames.block, styles.block]}>
+        {isNarrow ? `+${entries.length}` : label}
+      </Text>
+      <Deferred>
+        <TapTarget
+          label={`${label}, ${title}`}
+          onPress={() => actions.showEntries(title, entries)}
+          style={frames.target}
+        />
+      </Deferred>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   block: {
     ...typography.smallStrong,
-    flexGrow: 1,
+    position: 'absolute',
     textAlign: 'center',
     color: colors.primary,
-    paddingVertical: 9,
-    paddingHorizontal: 6,
+    paddingTop: 9,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radii.sm,

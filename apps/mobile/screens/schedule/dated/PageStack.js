@@ -1,9 +1,6 @@
-import { assignViewSlots } from '@callboard/core/schedule';
-import { memo, startTransition, useDeferredValue, useEffect, useState } from 'react';
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { usePage } from './pageContext';
-
-const PRERENDER_DELAY_MS = 100;
+import { useDeferredPages, usePages } from './pageContext';
 
 const PageSlot = memo(function PageSlot({ page, isVisible, isInert, renderPage, style }) {
   return (
@@ -18,39 +15,17 @@ const PageSlot = memo(function PageSlot({ page, isVisible, isInert, renderPage, 
   );
 });
 
-/** A page that has no slot replaces the visible page, and reuses its views. */
-function showPage({ slots, visiblePage }, page) {
-  return {
-    visiblePage: page,
-    slots: slots.includes(page) ? slots : slots.map((key) => (key === visiblePage ? page : key)),
-  };
-}
-
 /**
- * Shows the page of PageProvider, and after a pause renders its two neighbours hidden, so that turning
- * to one only changes an opacity. `shiftPage(page, step)` must be stable.
+ * Renders each page of PageProvider, so that turning to a neighbour only changes an opacity.
+ * `pageStyle` must lay the pages over each other.
  */
-export function PageStack({ shiftPage, renderPage, pageStyle }) {
-  const page = usePage();
-  const [stack, setStack] = useState({ slots: [page], visiblePage: page });
-  if (stack.visiblePage !== page) setStack(showPage(stack, page));
+export function PageStack({ renderPage, pageStyle = StyleSheet.absoluteFill }) {
+  const { page, slots } = usePages();
   // In a browser, `inert` blocks focus and clicks. Changing it restyles a whole page, so it is deferred.
-  const interactiveSlot = useDeferredValue(stack.slots.indexOf(stack.visiblePage));
+  const deferredPages = useDeferredPages();
+  const interactiveSlot = deferredPages.slots.indexOf(deferredPages.page);
 
-  useEffect(() => {
-    function prerenderPages() {
-      const pages = [page, shiftPage(page, 1), shiftPage(page, -1)];
-      setStack((current) =>
-        current.visiblePage === page
-          ? { ...current, slots: assignViewSlots(current.slots, pages) }
-          : current,
-      );
-    }
-    const timer = setTimeout(() => startTransition(prerenderPages), PRERENDER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [page, shiftPage]);
-
-  return stack.slots.map((slotPage, slot) => (
+  return slots.map((slotPage, slot) => (
     <PageSlot
       key={slot}
       page={slotPage}
@@ -66,8 +41,7 @@ const styles = StyleSheet.create({
   // Without this hint, a browser does not paint a transparent page ahead.
   page: Platform.select({ web: { willChange: 'opacity' }, default: {} }),
   hiddenPage: Platform.select({
-    // A change of `position` would make a browser discard the painted page.
-    web: { opacity: 0, flexBasis: 0 },
-    default: { opacity: 0, position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+    web: { opacity: 0 },
+    default: { opacity: 0, pointerEvents: 'none' },
   }),
 });

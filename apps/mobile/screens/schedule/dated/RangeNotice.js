@@ -2,14 +2,14 @@ import { getDaysInterval } from '@callboard/core/time';
 import { Callout, spacing, Tag } from '@callboard/ui';
 import { StyleSheet, View } from 'react-native';
 import { useEventRange } from '../../../context/agency';
-import { usePage } from './pageContext';
+import { useDeferredPages } from './pageContext';
 
 /**
  * Loads the events of the days on screen, and says so while they are missing. `getRange(page)`
  * returns those days as `{firstDay, dayCount}`.
  */
 export function RangeNotice({ getRange }) {
-  const { firstDay, dayCount } = getRange(usePage());
+  const { firstDay, dayCount } = getRange(useDeferredPages().page);
   const { start, end } = getDaysInterval(firstDay, dayCount);
   const status = useEventRange(start, end);
   if (status === 'ready') return null;

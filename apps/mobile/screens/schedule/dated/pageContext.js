@@ -1,18 +1,60 @@
-import { createContext, useContext, useLayoutEffect, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { assignViewSlots } from '@callboard/core/schedule';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from 'react';
 
-const PageStoreContext = createContext(null);
+const PRERENDER_DELAY_MS = 100;
 
-/**
- * Provides `page`, the first day of the visible page, so that a page turn re-renders only the callers
- * of `usePage`. It is in a store, because a new context value makes React search all three pages.
- */
-export function PageProvider({ page, children }) {
-  const [store] = useState(() => createStore(() => ({ page })));
-  useLayoutEffect(() => store.setState({ page }), [store, page]);
-  return <PageStoreContext value={store}>{children}</PageStoreContext>;
+const PagesContext = createContext(null);
+const DeferredPagesContext = createContext(null);
+
+/** A page that has no slot replaces the visible page, and reuses its views. */
+function showPage(pages, page) {
+  const slots = pages.slots.includes(page)
+    ? pages.slots
+    : pages.slots.map((slotPage) => (slotPage === pages.page ? page : slotPage));
+  return { ...pages, page, slots };
 }
 
-export function usePage() {
-  return useStore(useContext(PageStoreContext), (state) => state.page);
+/**
+ * Provides `{page, slots}`: the first day of the visible page, and of each mounted one. After a pause,
+ * the neighbours from `shiftPage(page, step)` get slots. A new `resetKey` unmounts them.
+ */
+export function PageProvider({ page, shiftPage, resetKey, children }) {
+  const initialPages = { page, slots: [page], resetKey };
+  const [pages, setPages] = useState(initialPages);
+  if (pages.resetKey !== resetKey) setPages(initialPages);
+  else if (pages.page !== page) setPages(showPage(pages, page));
+  const deferredPages = useDeferredValue(pages);
+
+  useEffect(() => {
+    function addNeighbours(current) {
+      if (current.page !== page) return current;
+      const slotPages = [page, shiftPage(page, 1), shiftPage(page, -1)];
+      return { ...current, slots: assignViewSlots(current.slots, slotPages) };
+    }
+    const prerenderPages = () => startTransition(() => setPages(addNeighbours));
+    const timer = setTimeout(prerenderPages, PRERENDER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [page, shiftPage, resetKey]);
+
+  return (
+    <DeferredPagesContext value={deferredPages}>
+      <PagesContext value={pages}>{children}</PagesContext>
+    </DeferredPagesContext>
+  );
+}
+
+export function usePages() {
+  return useContext(PagesContext);
+}
+
+/** Follows `usePages` once a page turn is painted. Use it for whatever that frame does not need. */
+export function useDeferredPages() {
+  return useContext(DeferredPagesContext);
 }

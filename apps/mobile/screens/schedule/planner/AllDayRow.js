@@ -1,74 +1,46 @@
-import { getAllDayEntries } from '@callboard/core/schedule';
-import { formatDay } from '@callboard/core/time';
-import { AppText, radii, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
+import { getAllDayBlocks } from '@callboard/core/schedule';
+import { AppText, spacing } from '@callboard/ui';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useScheduleQuery } from '../../../context/schedule';
-import { Hatching } from '../dated/Hatching';
-import { OverflowBlock } from '../dated/OverflowBlock';
-import { useEntryAppearance } from '../dated/useEntryAppearance';
-import { BlockTitle } from './BlockTitle';
+import { AllDayBlock } from './AllDayBlock';
 
-function AllDayBlock({ entry, actions }) {
-  const appearance = useEntryAppearance(entry);
+const RowLabel = memo(function RowLabel({ width }) {
   return (
-    <Touchable
-      aria-label={appearance.accessibleName}
-      onPress={() => actions.openEntry(entry)}
-      style={[styles.target, styles.entryTarget]}
-    >
-      <View style={[styles.block, { backgroundColor: appearance.tint.background }]}>
-        {entry.bookOut && <Hatching />}
-        <BlockTitle appearance={appearance} lineCount={1} />
-      </View>
-    </Touchable>
+    <AppText variant="small" color="textSecondary" style={[{ width }, styles.label]}>
+      All day
+    </AppText>
   );
-}
+});
 
-export const AllDayRow = memo(function AllDayRow({ dayKey, personId, metrics, actions }) {
-  const entries = useScheduleQuery(
-    (index) => getAllDayEntries(index, { dayKey, personId }),
-    [dayKey, personId],
+export const AllDayRow = memo(function AllDayRow(props) {
+  const { dayKey, personId, metrics, actions, addAppearance } = props;
+  const { maxLaneCount } = metrics;
+  const blocks = useScheduleQuery(
+    (index) =>
+      getAllDayBlocks(index, { dayKey, personId, maxLaneCount }).map((block) =>
+        addAppearance(index, block),
+      ),
+    [dayKey, personId, maxLaneCount, addAppearance],
   );
-  if (entries.length === 0) return null;
+  if (blocks.length === 0) return null;
 
-  const { maxLaneCount, gutterWidth } = metrics;
-  const shownCount = entries.length > maxLaneCount ? maxLaneCount - 1 : entries.length;
   return (
-    <View style={styles.row}>
-      <AppText variant="small" color="textSecondary" style={[styles.label, { width: gutterWidth }]}>
-        All day
-      </AppText>
-      {entries.slice(0, shownCount).map((entry, position) => (
-        <AllDayBlock key={position} entry={entry} actions={actions} />
-      ))}
-      {entries.length > shownCount && (
-        <OverflowBlock
-          title={`${formatDay(dayKey)}, all day`}
-          entries={entries.slice(shownCount)}
+    <>
+      <RowLabel width={metrics.gutterWidth} />
+      {blocks.map((block) => (
+        <AllDayBlock
+          key={block.lane}
+          dayKey={dayKey}
+          block={block}
+          metrics={metrics}
           actions={actions}
-          style={styles.target}
         />
-      )}
-    </View>
+      ))}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
-  label: { paddingRight: spacing.sm, textAlign: 'right' },
-  target: { minHeight: TOUCH_TARGET, paddingVertical: spacing.xs, paddingRight: spacing.xs },
-  entryTarget: { flex: 1 },
-  block: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.sm,
-  },
+  label: { paddingTop: 14, paddingRight: spacing.sm, textAlign: 'right' },
 });

@@ -1,26 +1,31 @@
-import { AppText, Icon, useAppTheme } from '@callboard/ui';
-import { StyleSheet } from 'react-native';
+import { Icon, typography, useAppTheme } from '@callboard/ui';
+import { StyleSheet, Text } from 'react-native';
 import { CONFLICT_ICONS } from '../../../components/conflictIcons';
+import { CLIPPED_OVERFLOW } from '../dated/paintLayer';
 
-/** `appearance` comes from useEntryAppearance. */
-export function BlockTitle({ appearance, lineCount }) {
+/** The icons and title of a block. `appearance` comes from useBlockAppearance. */
+export function BlockTitle({ appearance, style, ...textProps }) {
   const { colors, tones } = useAppTheme();
   const { title, status, statusIcon, severity, tint } = appearance;
   const conflictColor = severity === 'error' ? colors.error : tones.warning.text;
   return (
-    <AppText
-      variant="captionStrong"
-      color={tint.text}
-      numberOfLines={lineCount}
-      style={status === 'cancelled' && styles.cancelled}
+    <Text
+      {...textProps}
+      style={[
+        { color: tint.text },
+        style,
+        styles.title,
+        status === 'cancelled' && styles.cancelled,
+      ]}
     >
       {severity && <Icon name={CONFLICT_ICONS[severity]} size={14} color={conflictColor} />}
       {statusIcon && <Icon name={statusIcon} size={14} color={tint.text} />}
       {severity || statusIcon ? `\u00A0${title}` : title}
-    </AppText>
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
+  title: { ...typography.captionStrong, overflow: CLIPPED_OVERFLOW, textAlign: 'left' },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -1,4 +1,4 @@
-import { assignViewSlots, getPlannerBlocks } from '@callboard/core/schedule';
+import { assignViewSlots, getPlannerBlocks, getTitleMinute } from '@callboard/core/schedule';
 import { memo, useState } from 'react';
 import { useScheduleQuery } from '../../../context/schedule';
 import { useToday } from '../../../hooks/useNow';
@@ -6,6 +6,11 @@ import { NowLine } from './NowLine';
 import { PlannerBlock } from './PlannerBlock';
 
 const getBlockId = (block) => block.items[0].entry.id;
+
+function addNames(index, block) {
+  const { event } = block.items[0].entry;
+  return { ...block, names: event && !block.isOverflow ? index.getParticipantNames(event) : [] };
+}
 
 /** Returns `(block) => key`. A new block takes the key of a removed one, and so reuses its views. */
 function useRecycledKeys(blocks) {
@@ -15,12 +20,17 @@ function useRecycledKeys(blocks) {
   return (block) => slots.indexOf(getBlockId(block));
 }
 
-export const DayBlocks = memo(function DayBlocks({ dayKey, personId, metrics, actions }) {
+export const DayBlocks = memo(function DayBlocks(props) {
+  const { dayKey, personId, scrollOffset, metrics, actions, addAppearance } = props;
   const today = useToday();
-  const { maxLaneCount, minMinutes } = metrics;
+  const { maxLaneCount, minMinutes, minuteHeight } = metrics;
+  const topMinute = scrollOffset / minuteHeight;
   const blocks = useScheduleQuery(
-    (index) => getPlannerBlocks(index, { dayKey, personId, maxLaneCount, minMinutes }),
-    [dayKey, personId, maxLaneCount, minMinutes],
+    (index) =>
+      getPlannerBlocks(index, { dayKey, personId, maxLaneCount, minMinutes }).map((block) =>
+        addNames(index, addAppearance(index, block)),
+      ),
+    [dayKey, personId, maxLaneCount, minMinutes, addAppearance],
   );
   // The two kinds of block have different views, so each recycles its own keys.
   const getEntryKey = useRecycledKeys(blocks.filter((block) => !block.isOverflow));
@@ -31,6 +41,7 @@ export const DayBlocks = memo(function DayBlocks({ dayKey, personId, metrics, ac
         <PlannerBlock
           key={block.isOverflow ? `overflow ${getOverflowKey(block)}` : getEntryKey(block)}
           block={block}
+          titleMinute={getTitleMinute(block, { topMinute, minMinutes })}
           metrics={metrics}
           actions={actions}
         />

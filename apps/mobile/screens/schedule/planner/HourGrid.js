@@ -2,6 +2,7 @@ import { createThemedStyles, spacing, typography } from '@callboard/ui';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { Deferred } from '../dated/Deferred';
 import { NO_PAINT_LAYER } from '../dated/paintLayer';
 import { SlotSurface } from '../dated/SlotSurface';
 import { DEFAULT_START_HOUR } from '../useScheduleActions';
@@ -38,15 +39,17 @@ export const HourGrid = memo(function HourGrid({ personId, metrics, actions }) {
         ))}
       </View>
       {actions.createEvent && (
-        <SlotSurface
-          isVertical
-          label="Start an event on this day"
-          slotSize={hourHeight}
-          slotCount={HOURS.length}
-          defaultSlot={DEFAULT_START_HOUR}
-          onSelect={(hour) => actions.createEventOnPage({ hour, personId })}
-          style={{ left: gutterWidth }}
-        />
+        <Deferred>
+          <SlotSurface
+            isVertical
+            label="Start an event on this day"
+            slotSize={hourHeight}
+            slotCount={HOURS.length}
+            defaultSlot={DEFAULT_START_HOUR}
+            onSelect={(hour) => actions.createEventOnPage({ hour, personId })}
+            style={{ left: gutterWidth }}
+          />
+        </Deferred>
       )}
     </>
   );

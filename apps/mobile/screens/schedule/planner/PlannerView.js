@@ -1,19 +1,16 @@
 import { getPlannerStartHour } from '@callboard/core/schedule';
 import { addDays, formatDay } from '@callboard/core/time';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useScheduleIndex } from '../../../context/schedule';
 import { DateToolbar } from '../dated/DateToolbar';
 import { PageProvider } from '../dated/pageContext';
-import { PageStack } from '../dated/PageStack';
 import { RangeNotice } from '../dated/RangeNotice';
+import { useBlockAppearance } from '../dated/useBlockAppearance';
 import { useBlockActions } from '../dated/useBlockActions';
 import { useDayNavigation } from '../dated/useDayNavigation';
-import { AllDayRow } from './AllDayRow';
-import { DayBlocks } from './DayBlocks';
+import { PlannerHeader } from './PlannerHeader';
 import { Timeline } from './Timeline';
 import { usePlannerMetrics } from './usePlannerMetrics';
-import { WeekStrip } from './WeekStrip';
 
 const getPageRange = (firstDay) => ({ firstDay, dayCount: 1 });
 
@@ -24,28 +21,15 @@ const PlannerLayout = memo(function PlannerLayout({ personId, dayNavigation }) {
   const [initialHour] = useState(() =>
     getPlannerStartHour(index, { dayKey: dayNavigation.getDay(), personId, now: Date.now() }),
   );
-  const sharedProps = { personId, metrics, actions };
+  const addAppearance = useBlockAppearance();
+  const pageProps = { personId, metrics, actions, addAppearance };
 
   return (
     <>
       <DateToolbar formatTitle={formatDay} pageName="day" dayNavigation={dayNavigation} />
-      <WeekStrip onSelect={dayNavigation.showDay} />
+      <PlannerHeader onSelectDay={dayNavigation.showDay} {...pageProps} />
       <RangeNotice getRange={getPageRange} />
-      <View style={styles.allDayRows}>
-        <PageStack
-          key={personId}
-          shiftPage={addDays}
-          renderPage={(dayKey) => <AllDayRow dayKey={dayKey} {...sharedProps} />}
-        />
-      </View>
-      <Timeline initialHour={initialHour} dayNavigation={dayNavigation} {...sharedProps}>
-        <PageStack
-          key={personId}
-          shiftPage={addDays}
-          renderPage={(dayKey) => <DayBlocks dayKey={dayKey} {...sharedProps} />}
-          pageStyle={styles.blocks}
-        />
-      </Timeline>
+      <Timeline initialHour={initialHour} dayNavigation={dayNavigation} {...pageProps} />
       {entrySheet}
     </>
   );
@@ -54,13 +38,8 @@ const PlannerLayout = memo(function PlannerLayout({ personId, dayNavigation }) {
 export function PlannerView({ day, personId, onDayChange }) {
   const dayNavigation = useDayNavigation(day, addDays, onDayChange);
   return (
-    <PageProvider page={day}>
+    <PageProvider page={day} shiftPage={addDays} resetKey={personId}>
       <PlannerLayout personId={personId} dayNavigation={dayNavigation} />
     </PageProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  allDayRows: { overflow: 'hidden' },
-  blocks: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});

@@ -1,30 +1,45 @@
 import { createThemedStyles, FAB_CLEARANCE, spacing } from '@callboard/ui';
-import { useLayoutEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { PageStack } from '../dated/PageStack';
 import { SwipeArea } from '../dated/SwipeArea';
+import { useScrollEnd } from '../dated/useScrollEnd';
+import { DayBlocks } from './DayBlocks';
 import { HourGrid } from './HourGrid';
 
-/** The scrolling hour grid. It opens at `initialHour`, and `children` are laid over it. */
-export function Timeline({ initialHour, dayNavigation, children, ...gridProps }) {
+/** The scrolling hour grid with each page's blocks over it. It opens at `initialHour`. */
+export function Timeline({ initialHour, dayNavigation, addAppearance, ...gridProps }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
   const initialOffset = initialHour * gridProps.metrics.hourHeight;
+  const [scrollOffset, setScrollOffset] = useState(initialOffset);
+  const reportScrollOffset = useScrollEnd(setScrollOffset);
 
   // react-native-web ignores `contentOffset`.
   useLayoutEffect(() => {
     scrollRef.current.scrollTo({ y: initialOffset, animated: false });
   }, [initialOffset]);
 
+  const renderPage = (dayKey) => (
+    <DayBlocks
+      dayKey={dayKey}
+      scrollOffset={scrollOffset}
+      addAppearance={addAppearance}
+      {...gridProps}
+    />
+  );
   return (
     <ScrollView
       ref={scrollRef}
       contentOffset={{ x: 0, y: initialOffset }}
+      onScroll={({ nativeEvent }) => reportScrollOffset(nativeEvent.contentOffset.y)}
+      scrollEventThrottle={16}
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
       <SwipeArea dayNavigation={dayNavigation}>
         <HourGrid {...gridProps} />
-        {children}
+        <PageStack renderPage={renderPage} pageStyle={styles.page} />
       </SwipeArea>
     </ScrollView>
   );
@@ -33,4 +48,5 @@ export function Timeline({ initialHour, dayNavigation, children, ...gridProps })
 const useStyles = createThemedStyles(({ colors }) => ({
   scroller: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.surface },
   content: { paddingTop: spacing.lg, paddingBottom: FAB_CLEARANCE },
+  page: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
 }));

@@ -1,84 +1,75 @@
-import {
-  formatLongDay,
-  formatWeekday,
-  getDayOfMonth,
-  getWeekStart,
-  listDays,
-} from '@callboard/core/time';
-import { AppText, createThemedStyles, radii, spacing, Touchable } from '@callboard/ui';
+import { formatWeekday, getDayOfMonth, listDaysOfWeek } from '@callboard/core/time';
+import { createThemedStyles, radii, spacing, typography } from '@callboard/ui';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useToday } from '../../../hooks/useNow';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { MAX_GRID_FONT_SCALE } from '../dated/gridFontScale';
-import { usePage } from '../dated/pageContext';
+import { NO_PAINT_LAYER } from '../dated/paintLayer';
 
-const WeekDay = memo(function WeekDay({ dayKey, isSelected, isToday, onSelect }) {
+export const WEEK_ROW_LAYOUT = {
+  flexDirection: 'row',
+  gap: spacing.xs,
+  paddingHorizontal: spacing.md,
+  paddingBottom: spacing.sm,
+};
+
+const WeekDay = memo(function WeekDay({ dayKey, isSelected, isToday }) {
   const styles = useStyles();
-  const unselectedColor = isToday ? 'primary' : 'text';
-  const textProps = {
-    color: isSelected ? 'onPrimary' : unselectedColor,
-    maxFontSizeMultiplier: MAX_GRID_FONT_SCALE,
-  };
   return (
-    <Touchable
-      role="radio"
-      aria-label={formatLongDay(dayKey)}
-      aria-checked={isSelected}
-      onPress={() => onSelect(dayKey)}
+    <Text
+      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
       style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
     >
-      <AppText variant="small" {...textProps}>
-        {formatWeekday(dayKey)}
-      </AppText>
-      <AppText variant="heading" {...textProps}>
-        {getDayOfMonth(dayKey)}
-      </AppText>
-    </Touchable>
+      <Text style={styles.weekday}>{`${formatWeekday(dayKey)}\n`}</Text>
+      {getDayOfMonth(dayKey)}
+    </Text>
   );
 });
 
-function WeekDays({ onSelect }) {
-  const day = usePage();
+/** Draws the week of `dayKey`. WeekStripTargets takes the taps and labels the days. */
+export const WeekStrip = memo(function WeekStrip({ dayKey, height }) {
+  const styles = useStyles();
   const today = useToday();
   const { firstWeekday } = useTimeFormat();
-  return listDays(getWeekStart(day, firstWeekday), 7).map((dayKey, position) => (
-    <WeekDay
-      key={position}
-      dayKey={dayKey}
-      isSelected={dayKey === day}
-      isToday={dayKey === today}
-      onSelect={onSelect}
-    />
-  ));
-}
-
-export function WeekStrip({ onSelect }) {
-  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label="Day" style={styles.strip}>
-      <WeekDays onSelect={onSelect} />
+    <View aria-hidden style={[{ height }, styles.row]}>
+      {listDaysOfWeek(dayKey, firstWeekday).map((weekDay, position) => (
+        <WeekDay
+          key={position}
+          dayKey={weekDay}
+          isSelected={weekDay === dayKey}
+          isToday={weekDay === today}
+        />
+      ))}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  strip: {
-    flexDirection: 'row',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm,
-  },
+  row: { ...WEEK_ROW_LAYOUT },
   day: {
+    ...NO_PAINT_LAYER,
+    ...typography.heading,
+    lineHeight: 20,
     flex: 1,
-    alignItems: 'center',
-    paddingTop: 6,
-    paddingBottom: spacing.xxs,
+    paddingTop: 3,
+    textAlign: 'center',
+    color: colors.text,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
-  today: { borderColor: colors.primary },
-  selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
+  weekday: {
+    ...NO_PAINT_LAYER,
+    fontFamily: typography.small.fontFamily,
+    fontSize: typography.small.fontSize,
+  },
+  today: { color: colors.primary, borderColor: colors.primary },
+  selectedDay: {
+    color: colors.onPrimary,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -1,13 +1,18 @@
 import { spacing } from '@callboard/ui';
 import { useMemo } from 'react';
 import { usePaneWidth } from '../../../hooks/usePaneWidth';
-import { useFontScale } from '../dated/gridFontScale';
+import { MAX_GRID_FONT_SCALE, useFontScale } from '../dated/gridFontScale';
 
 const HOUR_HEIGHT = 60;
 // At HOUR_HEIGHT, this is the height of a touch target.
 const MIN_BLOCK_MINUTES = 45;
 const GUTTER_WIDTH = 56;
 const MIN_LANE_WIDTH = 100;
+const WEEK_STRIP = { textHeight: 40, padding: 18 };
+const ALL_DAY_ROW = { textHeight: 18, padding: 26 };
+
+const getRowHeight = ({ textHeight, padding }, fontScale) =>
+  Math.ceil(textHeight * fontScale) + padding;
 
 /** Returns the Planner's dimensions for the pane's width and the text size. */
 export function usePlannerMetrics() {
@@ -21,6 +26,8 @@ export function usePlannerMetrics() {
       fontScale,
       gutterWidth,
       dayWidth,
+      weekStripHeight: getRowHeight(WEEK_STRIP, Math.min(fontScale, MAX_GRID_FONT_SCALE)),
+      allDayHeight: getRowHeight(ALL_DAY_ROW, fontScale),
       hourHeight,
       minuteHeight: hourHeight / 60,
       minMinutes: MIN_BLOCK_MINUTES,

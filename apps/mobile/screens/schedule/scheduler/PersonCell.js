@@ -1,21 +1,22 @@
 import { getShortName } from '@callboard/core/text';
-import { AppText, spacing, Touchable } from '@callboard/ui';
+import { AppText, spacing } from '@callboard/ui';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../../../components/PersonAvatar';
+import { Deferred } from '../dated/Deferred';
+import { TapTarget } from '../dated/TapTarget';
 
 export const PersonCell = memo(function PersonCell({ personId, personName, metrics, actions }) {
   return (
-    <Touchable
-      aria-label={personName}
-      onPress={() => actions.openPerson(personId)}
-      style={[styles.cell, { width: metrics.nameWidth }]}
-    >
+    <View style={[{ width: metrics.nameWidth }, styles.cell]}>
       {metrics.hasAvatars && <PersonAvatar personId={personId} size={30} />}
-      <AppText variant="captionStrong" numberOfLines={2} style={styles.name}>
+      <AppText aria-hidden variant="captionStrong" numberOfLines={2} style={styles.name}>
         {metrics.hasFullNames ? personName : getShortName(personName)}
       </AppText>
-    </Touchable>
+      <Deferred>
+        <TapTarget label={personName} onPress={() => actions.openPerson(personId)} />
+      </Deferred>
+    </View>
   );
 });
 

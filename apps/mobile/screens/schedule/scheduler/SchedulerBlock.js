@@ -1,14 +1,17 @@
 import { formatRank } from '@callboard/core/schedule';
 import { splitWords } from '@callboard/core/text';
 import { formatDay } from '@callboard/core/time';
-import { AppText, Icon, radii, spacing, Touchable, useAppTheme } from '@callboard/ui';
-import { StyleSheet, View } from 'react-native';
+import { Icon, radii, spacing, typography, useAppTheme } from '@callboard/ui';
+import { StyleSheet, Text } from 'react-native';
+import { getBlockFrames } from '../dated/blockFrames';
+import { Deferred } from '../dated/Deferred';
 import { Hatching } from '../dated/Hatching';
 import { OverflowBlock } from '../dated/OverflowBlock';
-import { CLIPPED_OVERFLOW, NO_PAINT_LAYER } from '../dated/paintLayer';
-import { useEntryAppearance } from '../dated/useEntryAppearance';
+import { CLIPPED_OVERFLOW } from '../dated/paintLayer';
+import { TapTarget } from '../dated/TapTarget';
 
-const MIN_FULL_TITLE_WIDTH = 80;
+const INSETS = { top: spacing.xs, bottom: spacing.xs, left: spacing.xxs };
+const MIN_FULL_TITLE_WIDTH = 78;
 
 /** A confirmed booking is solid, an option is dashed, and everything else is a light tint. */
 function getBlockColors({ tint, status, isOption }, colors) {
@@ -19,96 +22,82 @@ function getBlockColors({ tint, status, isOption }, colors) {
   return { color: tint.text, backgroundColor: tint.background };
 }
 
-function BookOutLabel({ appearance: { tint } }) {
+function BookOutLabel({ appearance: { tint }, frame }) {
   return (
-    <View style={[styles.block, { backgroundColor: tint.background }]}>
-      <Hatching />
-      <AppText variant="smallStrong" color={tint.text} numberOfLines={1}>
+    <>
+      <Hatching style={{ ...frame, backgroundColor: tint.background }} />
+      <Text aria-hidden numberOfLines={1} style={[{ ...frame, color: tint.text }, styles.block]}>
         Unavailable
-      </AppText>
-    </View>
+      </Text>
+    </>
   );
 }
 
 /** The Text also draws the block, which saves a view per booking. */
-function EventLabel({ appearance, isNarrow }) {
+function EventLabel({ appearance, frame }) {
   const { title, status, statusIcon, isOption, optionRank } = appearance;
-  const colorStyle = getBlockColors(appearance, useAppTheme().colors);
-  const shownTitle = isNarrow ? splitWords(title)[0] : title;
-  const label = optionRank ? `${formatRank(optionRank)} · ${shownTitle}` : shownTitle;
+  const blockColors = getBlockColors(appearance, useAppTheme().colors);
+  const shownTitle = frame.width < MIN_FULL_TITLE_WIDTH ? splitWords(title)[0] : title;
   return (
-    <AppText
-      variant="smallStrong"
+    <Text
+      aria-hidden
       numberOfLines={1}
       style={[
+        { ...frame, ...blockColors },
         styles.block,
-        styles.eventLabel,
         isOption && styles.option,
         status === 'cancelled' && styles.cancelled,
-        colorStyle,
       ]}
     >
-      {statusIcon && <Icon name={statusIcon} size={12} color={colorStyle.color} />}
-      {label}
-    </AppText>
-  );
-}
-
-function BookingBlock({ entry, frame, isNarrow, actions }) {
-  const appearance = useEntryAppearance(entry);
-  return (
-    <Touchable
-      aria-label={`${appearance.accessibleName}, ${formatDay(appearance.firstDay)}`}
-      onPress={() => actions.openEntry(entry)}
-      style={frame}
-    >
-      {entry.bookOut ? (
-        <BookOutLabel appearance={appearance} />
-      ) : (
-        <EventLabel appearance={appearance} isNarrow={isNarrow} />
-      )}
-    </Touchable>
+      {statusIcon && <Icon name={statusIcon} size={12} color={blockColors.color} />}
+      {optionRank ? `${formatRank(optionRank)} · ${shownTitle}` : shownTitle}
+    </Text>
   );
 }
 
 export function SchedulerBlock({ block, personName, metrics, actions }) {
-  const entries = block.items.map((item) => item.entry);
-  const frame = [
-    styles.target,
+  const frames = getBlockFrames(
     {
       top: metrics.rowPadding + block.lane * metrics.laneHeight,
-      height: metrics.laneHeight,
       left: metrics.nameWidth + block.start,
       width: block.end - block.start,
+      height: metrics.laneHeight,
     },
-  ];
-  return block.isOverflow ? (
-    <OverflowBlock isNarrow title={personName} entries={entries} actions={actions} style={frame} />
-  ) : (
-    <BookingBlock
-      isNarrow={block.end - block.start < MIN_FULL_TITLE_WIDTH}
-      entry={entries[0]}
-      frame={frame}
-      actions={actions}
-    />
+    INSETS,
+  );
+  if (block.isOverflow) {
+    return (
+      <OverflowBlock isNarrow title={personName} block={block} frames={frames} actions={actions} />
+    );
+  }
+
+  const { appearance } = block;
+  const { entry } = block.items[0];
+  const Label = entry.bookOut ? BookOutLabel : EventLabel;
+  return (
+    <>
+      <Label appearance={appearance} frame={frames.block} />
+      <Deferred>
+        <TapTarget
+          label={`${appearance.accessibleName}, ${formatDay(appearance.firstDay)}`}
+          onPress={() => actions.openEntry(entry)}
+          style={frames.target}
+        />
+      </Deferred>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // The block is drawn smaller than its touch target.
-  target: {
-    position: 'absolute',
-    justifyContent: 'center',
-    paddingVertical: spacing.xs,
-    paddingLeft: spacing.xxs,
-  },
   block: {
+    ...typography.smallStrong,
+    position: 'absolute',
     overflow: CLIPPED_OVERFLOW,
-    paddingVertical: 10,
+    paddingTop: 10,
     paddingLeft: spacing.xs,
     borderRadius: radii.sm,
+    textAlign: 'left',
   },
-  eventLabel: { ...NO_PAINT_LAYER },
-  option: { paddingVertical: 8.5, borderWidth: 1.5, borderStyle: 'dashed' },
+  option: { paddingTop: 8.5, borderWidth: 1.5, borderStyle: 'dashed' },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,6 @@
-import { formatShortDay, listDays } from '@callboard/core/time';
+import { formatWeekday, getDayOfMonth, listDays } from '@callboard/core/time';
 import { AppText, createThemedStyles, Icon, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../../hooks/useNow';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
@@ -43,20 +43,26 @@ export const SchedulerHeader = memo(function SchedulerHeader({
   const { formatHour } = useTimeFormat();
   const { nameWidth, dayWidth, dayCount } = metrics;
   const ticks = getHourTicks(dayWidth);
-  const dayStyle = [styles.day, ticks.length > 0 && styles.dayWithTicks, { width: dayWidth }];
+  const isStacked = dayWidth < MIN_ONE_LINE_WIDTH;
+  const dayStyle = [
+    { width: dayWidth },
+    styles.day,
+    isStacked && styles.stackedDay,
+    ticks.length > 0 && styles.dayWithTicks,
+  ];
 
   return (
     <View style={styles.header}>
       <BookedOnlyToggle isChecked={isBookedOnly} width={nameWidth} onChange={onBookedOnlyChange} />
       {listDays(firstDay, dayCount).map((dayKey, column) => (
-        <View key={column} style={dayStyle}>
+        <Fragment key={column}>
           <AppText
             variant="captionStrong"
             color={dayKey === today ? 'primary' : 'text'}
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-            style={styles.dayLabel}
+            style={dayStyle}
           >
-            {formatShortDay(dayKey).replace(' ', dayWidth < MIN_ONE_LINE_WIDTH ? '\n' : ' ')}
+            {`${formatWeekday(dayKey)}${isStacked ? '\n' : ' '}${getDayOfMonth(dayKey)}`}
           </AppText>
           {ticks.map(({ hour, left }) => (
             <AppText
@@ -65,12 +71,12 @@ export const SchedulerHeader = memo(function SchedulerHeader({
               variant="small"
               color="textSecondary"
               allowFontScaling={false}
-              style={[styles.hourLabel, { left: left - HOUR_LABEL_WIDTH / 2 }]}
+              style={[{ left: nameWidth + column * dayWidth + left }, styles.hourLabel]}
             >
               {formatHour(hour).replace(':00', '')}
             </AppText>
           ))}
-        </View>
+        </Fragment>
       ))}
     </View>
   );
@@ -90,13 +96,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: TOUCH_TARGET,
     paddingLeft: spacing.sm,
   },
-  day: { justifyContent: 'center', borderLeftWidth: 1, borderLeftColor: colors.line },
+  day: {
+    paddingVertical: 13,
+    textAlign: 'center',
+    borderLeftWidth: 1,
+    borderLeftColor: colors.line,
+  },
+  stackedDay: { paddingVertical: spacing.xs },
   dayWithTicks: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
-  dayLabel: { textAlign: 'center' },
   hourLabel: {
     position: 'absolute',
     bottom: spacing.xs,
     width: HOUR_LABEL_WIDTH,
+    marginLeft: -HOUR_LABEL_WIDTH / 2,
     textAlign: 'center',
   },
 }));

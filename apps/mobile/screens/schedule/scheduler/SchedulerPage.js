@@ -1,4 +1,4 @@
-import { filterBookedPersonIds, getRowOffsets, getSchedulerBlocks } from '@callboard/core/schedule';
+import { getRowOffsets, getSchedulerBlocks, getSchedulerRowIds } from '@callboard/core/schedule';
 import { getDaysInterval } from '@callboard/core/time';
 import { createThemedStyles, EmptyState, FAB_CLEARANCE } from '@callboard/ui';
 import { memo, useEffect, useMemo } from 'react';
@@ -13,7 +13,7 @@ import { useRowWindow } from './useRowWindow';
  * would re-render every cell on a page turn.
  */
 export const SchedulerPage = memo(function SchedulerPage(props) {
-  const { firstDay, personIds, rowLimit, onEndReached, isBookedOnly, metrics, actions } = props;
+  const { firstDay, people, rowLimit, onEndReached, isBookedOnly, metrics, actions } = props;
   const styles = useStyles();
   const span = useMemo(
     () => ({ firstDay, ...getDaysInterval(firstDay, metrics.dayCount) }),
@@ -21,8 +21,8 @@ export const SchedulerPage = memo(function SchedulerPage(props) {
   );
   const rowIds = useScheduleQuery(
     (index) =>
-      (isBookedOnly ? filterBookedPersonIds(index, personIds, span) : personIds).slice(0, rowLimit),
-    [personIds, rowLimit, isBookedOnly, span],
+      getSchedulerRowIds(index, people, { rowLimit, bookedInterval: isBookedOnly ? span : null }),
+    [people, rowLimit, isBookedOnly, span],
   );
   const blocksByRow = useScheduleQuery(
     (index) => getSchedulerBlocks(index, rowIds, { firstDay, ...metrics }),
@@ -49,6 +49,7 @@ export const SchedulerPage = memo(function SchedulerPage(props) {
         conflictSpan={blocks.length > 1 ? span : null}
         metrics={metrics}
         actions={actions}
+        addAppearance={props.addAppearance}
       />
     );
   }

@@ -1,47 +1,54 @@
 import { addDays, formatDayRange } from '@callboard/core/time';
 import { createThemedStyles } from '@callboard/ui';
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { usePageLimit } from '../../../components/agenda/usePageLimit';
 import { usePreference } from '../../../context/preferences';
+import { usePeople } from '../../../hooks/useRoster';
 import { DateToolbar } from '../dated/DateToolbar';
 import { PageProvider } from '../dated/pageContext';
 import { PageStack } from '../dated/PageStack';
 import { RangeNotice } from '../dated/RangeNotice';
+import { useBlockAppearance } from '../dated/useBlockAppearance';
 import { useBlockActions } from '../dated/useBlockActions';
 import { useDayNavigation } from '../dated/useDayNavigation';
 import { RadioChips } from '../RadioChips';
 import { ColumnLines } from './ColumnLines';
 import { SchedulerPage } from './SchedulerPage';
-import { useRowPersonIds } from './useRowPersonIds';
 import { useSchedulerMetrics } from './useSchedulerMetrics';
 import { useTopRowIndex } from './useTopRowIndex';
 
+// Fills a phone's screen with rows of the minimum height.
+const INITIAL_ROW_LIMIT = 16;
 const SPAN_OPTIONS = [3, 7].map((value) => ({ value, label: `${value} days` }));
 
 const SchedulerLayout = memo(function SchedulerLayout(props) {
-  const { personId, dayCount, onDayCountChange, shiftSpan, dayNavigation } = props;
+  const { personId, filterKey, dayCount, onDayCountChange, dayNavigation } = props;
   const styles = useStyles();
-  const [isBookedOnly, setIsBookedOnly] = usePreference('schedulerBookedOnly', false);
   const { actions, entrySheet } = useBlockActions(dayNavigation);
   const metrics = useSchedulerMetrics(dayCount);
-  const personIds = useRowPersonIds(personId);
-  const filterKey = `${personId} ${isBookedOnly}`;
-  const [rowLimit, extendRowLimit] = usePageLimit(filterKey);
+  const addAppearance = useBlockAppearance();
+  const allPeople = usePeople();
+  const people = useMemo(
+    () => (personId ? allPeople.filter(({ id }) => id === personId) : allPeople),
+    [allPeople, personId],
+  );
+  const [rowLimit, extendRowLimit] = usePageLimit(filterKey, INITIAL_ROW_LIMIT);
   const [topRowIndex, reportTopRowIndex] = useTopRowIndex(dayNavigation, filterKey);
 
   const renderPage = (firstDay) => (
     <SchedulerPage
       firstDay={firstDay}
-      personIds={personIds}
-      isBookedOnly={isBookedOnly}
-      onBookedOnlyChange={setIsBookedOnly}
+      people={people}
+      isBookedOnly={props.isBookedOnly}
+      onBookedOnlyChange={props.onBookedOnlyChange}
       rowLimit={rowLimit}
       onEndReached={extendRowLimit}
       topRowIndex={topRowIndex}
       onTopRowChange={reportTopRowIndex}
       metrics={metrics}
       actions={actions}
+      addAppearance={addAppearance}
     />
   );
 
@@ -62,12 +69,7 @@ const SchedulerLayout = memo(function SchedulerLayout(props) {
       <RangeNotice getRange={(firstDay) => ({ firstDay, dayCount })} />
       <View style={styles.grid}>
         <ColumnLines metrics={metrics} />
-        <PageStack
-          key={`${filterKey} ${dayCount}`}
-          shiftPage={shiftSpan}
-          renderPage={renderPage}
-          pageStyle={styles.fill}
-        />
+        <PageStack key={`${filterKey} ${dayCount}`} renderPage={renderPage} />
       </View>
       {entrySheet}
     </>
@@ -76,15 +78,19 @@ const SchedulerLayout = memo(function SchedulerLayout(props) {
 
 export function SchedulerView({ day, personId, onDayChange }) {
   const [dayCount, setDayCount] = usePreference('schedulerDayCount', 3);
+  const [isBookedOnly, setIsBookedOnly] = usePreference('schedulerBookedOnly', false);
+  const filterKey = `${personId} ${isBookedOnly}`;
   const shiftSpan = useCallback((dayKey, step) => addDays(dayKey, step * dayCount), [dayCount]);
   const dayNavigation = useDayNavigation(day, shiftSpan, onDayChange);
   return (
-    <PageProvider page={day}>
+    <PageProvider page={day} shiftPage={shiftSpan} resetKey={`${filterKey} ${dayCount}`}>
       <SchedulerLayout
         personId={personId}
         dayCount={dayCount}
         onDayCountChange={setDayCount}
-        shiftSpan={shiftSpan}
+        isBookedOnly={isBookedOnly}
+        onBookedOnlyChange={setIsBookedOnly}
+        filterKey={filterKey}
         dayNavigation={dayNavigation}
       />
     </PageProvider>
@@ -98,5 +104,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.line,
     backgroundColor: colors.surface,
   },
-  fill: { position: 'absolute', inset: 0 },
 }));

@@ -1,16 +1,18 @@
 import { getRowIndexAt } from '@callboard/core/schedule';
 import { useLayoutEffect, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Dimensions } from 'react-native';
 
-// The header, tabs and toolbar take at least this much of the window.
-const MIN_CHROME_HEIGHT = 200;
+// What the headers, the toolbar and the tab bar take of a phone's window, until the list is measured.
+const ESTIMATED_CHROME_HEIGHT = 256;
 
 /**
  * Returns the rows to render, from `startIndex` up to `endIndex`, and the ScrollView props that keep
  * one page at `topRowIndex` and report its own scrolling.
  */
 export function useRowWindow({ firstDay, offsets, topRowIndex, onTopRowChange }) {
-  const viewportHeight = useWindowDimensions().height - MIN_CHROME_HEIGHT;
+  const [viewportHeight, setViewportHeight] = useState(
+    () => Dimensions.get('window').height - ESTIMATED_CHROME_HEIGHT,
+  );
   const scrollRef = useRef(null);
   const syncedRef = useRef({ firstDay, topRowIndex: 0 });
   const [ownRowIndex, setOwnRowIndex] = useState(0);
@@ -39,6 +41,7 @@ export function useRowWindow({ firstDay, offsets, topRowIndex, onTopRowChange })
     endIndex: getRowIndexAt(offsets, top + viewportHeight + overscan) + 1,
     scrollProps: {
       ref: scrollRef,
+      onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
       onTouchStart: () => setHasOverscan(true),
       onScroll: reportScroll,
       scrollEventThrottle: 16,
