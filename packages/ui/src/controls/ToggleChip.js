@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
+    paddingVertical: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: radii.full,
   },

@@ -4,13 +4,20 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { Deferred } from '../dated/Deferred';
+import { MAX_GRID_FONT_SCALE } from '../dated/gridFontScale';
 import { TapTarget } from '../dated/TapTarget';
 
 export const PersonCell = memo(function PersonCell({ personId, personName, metrics, actions }) {
   return (
     <View style={[{ width: metrics.nameWidth }, styles.cell]}>
       {metrics.hasAvatars && <PersonAvatar personId={personId} size={30} />}
-      <AppText aria-hidden variant="captionStrong" numberOfLines={2} style={styles.name}>
+      <AppText
+        aria-hidden
+        variant="captionStrong"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        style={styles.name}
+      >
         {metrics.hasFullNames ? personName : getShortName(personName)}
       </AppText>
       <Deferred>

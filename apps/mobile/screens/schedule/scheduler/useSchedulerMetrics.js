@@ -49,7 +49,7 @@ export function useSchedulerMetrics(dayCount) {
       ...layout,
       dayCount,
       dayWidth,
-      minBlockWidth: 52,
+      minBlockWidth: Math.round(52 * fontScale),
       laneHeight: Math.round(TOUCH_TARGET + (fontScale - 1) * 24),
       rowPadding: 6,
     };
