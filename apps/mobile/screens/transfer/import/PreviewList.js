@@ -1,7 +1,14 @@
 import { PERSON_KIND_LABELS } from '@callboard/core/records';
 import { formatSizeWithUnit, getPresentSizeDefinitions } from '@callboard/core/sizes';
 import { formatCount, joinDetails } from '@callboard/core/text';
-import { AppText, createThemedStyles, EmptyState, spacing, Tag } from '@callboard/ui';
+import {
+  AppText,
+  createThemedStyles,
+  EmptyState,
+  scaleLineCount,
+  spacing,
+  Tag,
+} from '@callboard/ui';
 import { listCustomValues } from '@callboard/core/customFields';
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
@@ -15,11 +22,16 @@ function PreviewRow({ title, position, lines, tag }) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={scaleLineCount(2)}>
           {title}
         </AppText>
         {lines.filter(Boolean).map((line, index) => (
-          <AppText key={index} variant="caption" color="textSecondary" numberOfLines={4}>
+          <AppText
+            key={index}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={scaleLineCount(4)}
+          >
             {line}
           </AppText>
         ))}
