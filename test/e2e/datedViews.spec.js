@@ -93,17 +93,81 @@ test('Planner: a day that is chosen with the keyboard keeps the focus', async ({
   await expect(getSelectedDay(page)).toBeFocused();
 });
 
-test('Planner: a long block keeps its title in view after scrolling', async ({ page, agency }) => {
-  await agency.addEvent({ title: 'Lookbook', start: parseTime('09:00'), end: parseTime('20:00') });
+for (const [eventCount, label] of [
+  [1, 'Lookbook'],
+  [5, '+3 more'],
+]) {
+  test(`Planner: a long block keeps "${label}" in view after scrolling`, async ({
+    page,
+    agency,
+  }) => {
+    const event = { title: 'Lookbook', start: parseTime('09:00'), end: parseTime('20:00') };
+    await Promise.all(Array.from({ length: eventCount }, () => agency.addEvent(event)));
+    await openViewAt(page, agency.admin, 'Planner');
+    const nowLine = page.getByRole('img', { name: 'Now, 09:00' });
+    await expect(nowLine).toBeInViewport();
+
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 300);
+
+    await expect(nowLine).not.toBeInViewport();
+    await expect(page.getByText(label)).toBeInViewport();
+  });
+}
+
+/** Clicks `target` after Next has rendered the new page, and before the deferred render of its targets. */
+async function clickDuringTurn(page, target) {
+  const elements = [await getButton(page, /^Next /).elementHandle(), await target.elementHandle()];
+  await page.evaluate(async ([nextButton, targetElement]) => {
+    nextButton.click();
+    await Promise.resolve();
+    targetElement.click();
+  }, elements);
+}
+
+test('Calendar: a tap during a turn opens the day that is drawn in that cell', async ({
+  page,
+  agency,
+}) => {
+  await openViewAt(page, agency.admin, 'Calendar');
+
+  await clickDuringTurn(page, getButton(page, /^Wednesday 12 May/));
+
+  await expect(getSelectedDay(page)).toHaveAccessibleName('Wednesday 16 June 2038');
+});
+
+test('Planner: a tap during a turn selects a day of the week that is drawn', async ({
+  page,
+  agency,
+}) => {
+  await openViewAt(page, agency.admin, 'Planner', parseTime('09:00', '2038-05-09'));
+
+  await clickDuringTurn(page, page.getByRole('radio', { name: 'Friday 7 May 2038' }));
+
+  await expect(getSelectedDay(page)).toHaveAccessibleName('Friday 14 May 2038');
+});
+
+test('Planner: a tap during a turn does not open an event of the previous page', async ({
+  page,
+  agency,
+}) => {
+  await agency.addEvent({ title: 'Lookbook', start: parseTime('10:00') });
   await openViewAt(page, agency.admin, 'Planner');
-  const nowLine = page.getByRole('img', { name: 'Now, 09:00' });
-  await expect(nowLine).toBeInViewport();
 
-  await page.mouse.move(200, 500);
-  await page.mouse.wheel(0, 300);
+  await clickDuringTurn(page, getButton(page, 'Lookbook, 10:00–12:00'));
 
-  await expect(nowLine).not.toBeInViewport();
-  await expect(page.getByText('Lookbook')).toBeInViewport();
+  await expect(getSelectedDay(page)).toHaveAccessibleName('Thursday 6 May 2038');
+  await expect(page.getByRole('heading', { name: 'Lookbook' })).toBeHidden();
+});
+
+test('Scheduler: Booked keeps the focus when it is toggled', async ({ page, agency }) => {
+  await openViewAt(page, agency.admin, 'Scheduler');
+  const toggle = page.getByRole('checkbox', { name: 'Booked people only' });
+
+  await toggle.press('Space');
+
+  await expect(toggle).toBeChecked();
+  await expect(toggle).toBeFocused();
 });
 
 for (const [view, text, expectedLabel] of [
@@ -168,6 +232,7 @@ test('Scheduler: a free cell starts an event for its person and day', async ({ p
   await openViewAt(page, agency.admin, 'Scheduler');
   await page.getByRole('radio', { name: '7 days' }).click();
   await getButton(page, 'Next 7 days').click();
+  await expect(getButton(page, '12–18 May, jump to date')).toBeVisible();
 
   const cells = getButton(page, 'Start an event for Amara Okafor');
   const { width } = await cells.boundingBox();

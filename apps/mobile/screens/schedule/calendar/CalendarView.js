@@ -28,7 +28,11 @@ const CalendarLayout = memo(function CalendarLayout({ personId, dayNavigation, o
           <MonthFrame>
             <PageStack renderPage={(month) => <MonthPage month={month} personId={personId} />} />
             <Deferred>
-              <MonthTargets personId={personId} onSelect={onOpenDay} />
+              <MonthTargets
+                personId={personId}
+                dayNavigation={dayNavigation}
+                onSelect={onOpenDay}
+              />
             </Deferred>
           </MonthFrame>
         </SwipeArea>

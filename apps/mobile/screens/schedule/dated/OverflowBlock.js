@@ -3,14 +3,19 @@ import { Text } from 'react-native';
 import { Deferred } from './Deferred';
 import { TapTarget } from './TapTarget';
 
+const LABEL_PADDING = 9;
+
 /** Stands for the items of `block`, and lists them under `title` when pressed. */
-export function OverflowBlock({ title, block, isNarrow, frames, actions }) {
+export function OverflowBlock({ title, block, isNarrow, frames, labelOffset = 0, actions }) {
   const styles = useStyles();
   const entries = block.items.map((item) => item.entry);
   const label = `+${entries.length} more`;
   return (
     <>
-      <Text aria-hidden style={[frames.block, styles.block]}>
+      <Text
+        aria-hidden
+        style={[{ ...frames.block, paddingTop: LABEL_PADDING + labelOffset }, styles.block]}
+      >
         {isNarrow ? `+${entries.length}` : label}
       </Text>
       <Deferred>
@@ -30,7 +35,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     textAlign: 'center',
     color: colors.primary,
-    paddingTop: 9,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radii.sm,

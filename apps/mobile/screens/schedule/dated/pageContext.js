@@ -5,6 +5,8 @@ import {
   useContext,
   useDeferredValue,
   useEffect,
+  useLayoutEffect,
+  useRef,
   useState,
 } from 'react';
 
@@ -12,6 +14,7 @@ const PRERENDER_DELAY_MS = 100;
 
 const PagesContext = createContext(null);
 const DeferredPagesContext = createContext(null);
+const IsTurningRefContext = createContext(null);
 
 /** A page that has no slot replaces the visible page, and reuses its views. */
 function showPage(pages, page) {
@@ -31,6 +34,10 @@ export function PageProvider({ page, shiftPage, resetKey, children }) {
   if (pages.resetKey !== resetKey) setPages(initialPages);
   else if (pages.page !== page) setPages(showPage(pages, page));
   const deferredPages = useDeferredValue(pages);
+  const isTurningRef = useRef(false);
+  useLayoutEffect(() => {
+    isTurningRef.current = deferredPages.page !== page;
+  });
 
   useEffect(() => {
     function addNeighbours(current) {
@@ -44,9 +51,11 @@ export function PageProvider({ page, shiftPage, resetKey, children }) {
   }, [page, shiftPage, resetKey]);
 
   return (
-    <DeferredPagesContext value={deferredPages}>
-      <PagesContext value={pages}>{children}</PagesContext>
-    </DeferredPagesContext>
+    <IsTurningRefContext value={isTurningRef}>
+      <DeferredPagesContext value={deferredPages}>
+        <PagesContext value={pages}>{children}</PagesContext>
+      </DeferredPagesContext>
+    </IsTurningRefContext>
   );
 }
 
@@ -57,4 +66,9 @@ export function usePages() {
 /** Follows `usePages` once a page turn is painted. Use it for whatever that frame does not need. */
 export function useDeferredPages() {
   return useContext(DeferredPagesContext);
+}
+
+/** Returns a ref that is true from a page turn until its deferred render. */
+export function useIsTurningRef() {
+  return useContext(IsTurningRefContext);
 }

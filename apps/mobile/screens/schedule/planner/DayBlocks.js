@@ -21,10 +21,9 @@ function useRecycledKeys(blocks) {
 }
 
 export const DayBlocks = memo(function DayBlocks(props) {
-  const { dayKey, personId, scrollOffset, metrics, actions, addAppearance } = props;
+  const { dayKey, personId, topMinute, metrics, actions, addAppearance } = props;
   const today = useToday();
-  const { maxLaneCount, minMinutes, minuteHeight } = metrics;
-  const topMinute = scrollOffset / minuteHeight;
+  const { maxLaneCount, minMinutes } = metrics;
   const blocks = useScheduleQuery(
     (index) =>
       getPlannerBlocks(index, { dayKey, personId, maxLaneCount, minMinutes }).map((block) =>

@@ -19,7 +19,8 @@ export const HourGrid = memo(function HourGrid({ personId, metrics, actions }) {
     top: -hourHeight / 2,
     width: gutterWidth - spacing.sm,
     fontSize: typography.small.fontSize * fontScale,
-    lineHeight: hourHeight,
+    // Android rounds up, so a floating-point error would add a pixel to each line.
+    lineHeight: hourHeight - 0.001,
   };
   const bandsStyle = {
     height: HOURS.length * hourHeight,

@@ -86,13 +86,14 @@ export const PlannerBlock = memo(function PlannerBlock({ block, titleMinute, met
   const top = block.start * minuteHeight;
   const height = (block.end - block.start) * minuteHeight;
   const frames = getBlockFrames({ ...getLaneFrame(block, metrics), top, height }, INSETS);
+  const titleOffset = (titleMinute - block.start) * minuteHeight;
   return block.isOverflow ? (
-    <TimedOverflowBlock block={block} frames={frames} actions={actions} />
+    <TimedOverflowBlock block={block} frames={frames} labelOffset={titleOffset} actions={actions} />
   ) : (
     <EntryBlock
       block={block}
       frames={frames}
-      titleOffset={(titleMinute - block.start) * minuteHeight}
+      titleOffset={titleOffset}
       fontScale={fontScale}
       actions={actions}
     />

@@ -10,18 +10,18 @@ import { AllDayRow } from './AllDayRow';
 import { WeekStrip } from './WeekStrip';
 import { WeekStripTargets } from './WeekStripTargets';
 
-const HeaderPages = memo(function HeaderPages({ hasAllDayRow, onSelectDay, ...pageProps }) {
+const HeaderPages = memo(function HeaderPages({ hasAllDayRow, dayNavigation, ...pageProps }) {
   const { weekStripHeight, allDayHeight } = pageProps.metrics;
   const renderPage = (dayKey) => (
     <>
-      <WeekStrip dayKey={dayKey} height={weekStripHeight} />
+      <WeekStrip dayKey={dayKey} metrics={pageProps.metrics} />
       <AllDayRow dayKey={dayKey} {...pageProps} />
     </>
   );
   return (
     <View style={{ height: weekStripHeight + (hasAllDayRow ? allDayHeight + spacing.xs : 0) }}>
       <Deferred>
-        <WeekStripTargets height={weekStripHeight} onSelect={onSelectDay} />
+        <WeekStripTargets height={weekStripHeight} dayNavigation={dayNavigation} />
       </Deferred>
       <PageStack renderPage={renderPage} />
     </View>

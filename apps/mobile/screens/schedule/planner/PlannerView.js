@@ -27,7 +27,7 @@ const PlannerLayout = memo(function PlannerLayout({ personId, dayNavigation }) {
   return (
     <>
       <DateToolbar formatTitle={formatDay} pageName="day" dayNavigation={dayNavigation} />
-      <PlannerHeader onSelectDay={dayNavigation.showDay} {...pageProps} />
+      <PlannerHeader dayNavigation={dayNavigation} {...pageProps} />
       <RangeNotice getRange={getPageRange} />
       <Timeline initialHour={initialHour} dayNavigation={dayNavigation} {...pageProps} />
       {entrySheet}

@@ -7,6 +7,8 @@ import { useScrollEnd } from '../dated/useScrollEnd';
 import { DayBlocks } from './DayBlocks';
 import { HourGrid } from './HourGrid';
 
+const TOP_PADDING = spacing.lg;
+
 /** The scrolling hour grid with each page's blocks over it. It opens at `initialHour`. */
 export function Timeline({ initialHour, dayNavigation, addAppearance, ...gridProps }) {
   const styles = useStyles();
@@ -23,7 +25,7 @@ export function Timeline({ initialHour, dayNavigation, addAppearance, ...gridPro
   const renderPage = (dayKey) => (
     <DayBlocks
       dayKey={dayKey}
-      scrollOffset={scrollOffset}
+      topMinute={(scrollOffset - TOP_PADDING) / gridProps.metrics.minuteHeight}
       addAppearance={addAppearance}
       {...gridProps}
     />
@@ -47,6 +49,6 @@ export function Timeline({ initialHour, dayNavigation, addAppearance, ...gridPro
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scroller: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.surface },
-  content: { paddingTop: spacing.lg, paddingBottom: FAB_CLEARANCE },
+  content: { paddingTop: TOP_PADDING, paddingBottom: FAB_CLEARANCE },
   page: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
 }));

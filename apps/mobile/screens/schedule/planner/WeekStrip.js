@@ -4,7 +4,6 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { useToday } from '../../../hooks/useNow';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import { MAX_GRID_FONT_SCALE } from '../dated/gridFontScale';
 import { NO_PAINT_LAYER } from '../dated/paintLayer';
 
 export const WEEK_ROW_LAYOUT = {
@@ -14,32 +13,50 @@ export const WEEK_ROW_LAYOUT = {
   paddingBottom: spacing.sm,
 };
 
-const WeekDay = memo(function WeekDay({ dayKey, isSelected, isToday }) {
+const LINE_HEIGHT = 20;
+
+/** Scales its own text, because Android does not apply `maxFontSizeMultiplier` to a line height. */
+const WeekDay = memo(function WeekDay({ dayKey, isSelected, isToday, scale }) {
   const styles = useStyles();
+  const numberSize = {
+    fontSize: typography.heading.fontSize * scale,
+    lineHeight: LINE_HEIGHT * scale,
+  };
+  const weekdaySize = { fontSize: typography.small.fontSize * scale };
+  const isScaled = scale > 1;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-      style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
+      allowFontScaling={false}
+      style={[
+        styles.day,
+        isToday && styles.today,
+        isSelected && styles.selectedDay,
+        isScaled && numberSize,
+      ]}
     >
-      <Text style={styles.weekday}>{`${formatWeekday(dayKey)}\n`}</Text>
+      <Text
+        allowFontScaling={false}
+        style={[styles.weekday, isScaled && weekdaySize]}
+      >{`${formatWeekday(dayKey)}\n`}</Text>
       {getDayOfMonth(dayKey)}
     </Text>
   );
 });
 
 /** Draws the week of `dayKey`. WeekStripTargets takes the taps and labels the days. */
-export const WeekStrip = memo(function WeekStrip({ dayKey, height }) {
+export const WeekStrip = memo(function WeekStrip({ dayKey, metrics }) {
   const styles = useStyles();
   const today = useToday();
   const { firstWeekday } = useTimeFormat();
   return (
-    <View aria-hidden style={[{ height }, styles.row]}>
+    <View aria-hidden style={[{ height: metrics.weekStripHeight }, styles.row]}>
       {listDaysOfWeek(dayKey, firstWeekday).map((weekDay, position) => (
         <WeekDay
           key={position}
           dayKey={weekDay}
           isSelected={weekDay === dayKey}
           isToday={weekDay === today}
+          scale={metrics.weekStripScale}
         />
       ))}
     </View>
@@ -51,7 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   day: {
     ...NO_PAINT_LAYER,
     ...typography.heading,
-    lineHeight: 20,
+    lineHeight: LINE_HEIGHT,
     flex: 1,
     paddingTop: 3,
     textAlign: 'center',

@@ -1,5 +1,6 @@
 import { spacing } from '@callboard/ui';
 import { useMemo } from 'react';
+import { PixelRatio } from 'react-native';
 import { usePaneWidth } from '../../../hooks/usePaneWidth';
 import { MAX_GRID_FONT_SCALE, useFontScale } from '../dated/gridFontScale';
 
@@ -21,12 +22,15 @@ export function usePlannerMetrics() {
   return useMemo(() => {
     const gutterWidth = Math.round(GUTTER_WIDTH * fontScale);
     const dayWidth = paneWidth - gutterWidth - spacing.sm;
-    const hourHeight = HOUR_HEIGHT * fontScale;
+    // The hour labels are lines of one Text, and Android gives each line a whole number of pixels.
+    const hourHeight = PixelRatio.roundToNearestPixel(HOUR_HEIGHT * fontScale);
+    const weekStripScale = Math.min(fontScale, MAX_GRID_FONT_SCALE);
     return {
       fontScale,
       gutterWidth,
       dayWidth,
-      weekStripHeight: getRowHeight(WEEK_STRIP, Math.min(fontScale, MAX_GRID_FONT_SCALE)),
+      weekStripScale,
+      weekStripHeight: getRowHeight(WEEK_STRIP, weekStripScale),
       allDayHeight: getRowHeight(ALL_DAY_ROW, fontScale),
       hourHeight,
       minuteHeight: hourHeight / 60,

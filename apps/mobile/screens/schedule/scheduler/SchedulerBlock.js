@@ -1,6 +1,6 @@
 import { formatRank } from '@callboard/core/schedule';
 import { splitWords } from '@callboard/core/text';
-import { formatDay } from '@callboard/core/time';
+import { formatDay, getDayKey } from '@callboard/core/time';
 import { Icon, radii, spacing, typography, useAppTheme } from '@callboard/ui';
 import { StyleSheet, Text } from 'react-native';
 import { getBlockFrames } from '../dated/blockFrames';
@@ -65,14 +65,13 @@ export function SchedulerBlock({ block, personName, metrics, actions }) {
     },
     INSETS,
   );
+  const { entry } = block.items[0];
   if (block.isOverflow) {
-    return (
-      <OverflowBlock isNarrow title={personName} block={block} frames={frames} actions={actions} />
-    );
+    const title = `${personName}, from ${formatDay(getDayKey(entry.start))}`;
+    return <OverflowBlock isNarrow title={title} block={block} frames={frames} actions={actions} />;
   }
 
   const { appearance } = block;
-  const { entry } = block.items[0];
   const Label = entry.bookOut ? BookOutLabel : EventLabel;
   return (
     <>

@@ -1,5 +1,5 @@
 import { formatWeekday, getDayOfMonth, listDays } from '@callboard/core/time';
-import { AppText, createThemedStyles, Icon, spacing, Touchable, TOUCH_TARGET } from '@callboard/ui';
+import { AppText, createThemedStyles, spacing } from '@callboard/ui';
 import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../../hooks/useNow';
@@ -10,34 +10,7 @@ import { getHourTicks } from './hourTicks';
 const HOUR_LABEL_WIDTH = 40;
 const MIN_ONE_LINE_WIDTH = 64;
 
-const BookedOnlyToggle = memo(function BookedOnlyToggle({ isChecked, width, onChange }) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label="Booked people only"
-      aria-checked={isChecked}
-      onPress={() => onChange(!isChecked)}
-      style={[styles.toggle, { width }]}
-    >
-      <Icon
-        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={18}
-        color={isChecked ? 'primary' : 'outline'}
-      />
-      <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.2}>
-        Booked
-      </AppText>
-    </Touchable>
-  );
-});
-
-export const SchedulerHeader = memo(function SchedulerHeader({
-  firstDay,
-  metrics,
-  isBookedOnly,
-  onBookedOnlyChange,
-}) {
+export const SchedulerHeader = memo(function SchedulerHeader({ firstDay, metrics }) {
   const styles = useStyles();
   const today = useToday();
   const { formatHour } = useTimeFormat();
@@ -52,8 +25,7 @@ export const SchedulerHeader = memo(function SchedulerHeader({
   ];
 
   return (
-    <View style={styles.header}>
-      <BookedOnlyToggle isChecked={isBookedOnly} width={nameWidth} onChange={onBookedOnlyChange} />
+    <View style={[{ paddingLeft: nameWidth }, styles.header]}>
       {listDays(firstDay, dayCount).map((dayKey, column) => (
         <Fragment key={column}>
           <AppText
@@ -88,13 +60,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
     backgroundColor: colors.surface,
-  },
-  toggle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: TOUCH_TARGET,
-    paddingLeft: spacing.sm,
   },
   day: {
     paddingVertical: 13,

@@ -56,12 +56,7 @@ export const SchedulerPage = memo(function SchedulerPage(props) {
 
   return (
     <>
-      <SchedulerHeader
-        firstDay={firstDay}
-        metrics={metrics}
-        isBookedOnly={isBookedOnly}
-        onBookedOnlyChange={props.onBookedOnlyChange}
-      />
+      <SchedulerHeader firstDay={firstDay} metrics={metrics} />
       <ScrollView
         {...scrollProps}
         role={isEmpty ? undefined : 'list'}

@@ -13,6 +13,7 @@ import { useBlockActions } from '../dated/useBlockActions';
 import { useBlockAppearance } from '../dated/useBlockAppearance';
 import { useDayNavigation } from '../dated/useDayNavigation';
 import { RadioChips } from '../RadioChips';
+import { BookedOnlyToggle } from './BookedOnlyToggle';
 import { ColumnLines } from './ColumnLines';
 import { SchedulerPage } from './SchedulerPage';
 import { useSchedulerMetrics } from './useSchedulerMetrics';
@@ -41,7 +42,6 @@ const SchedulerLayout = memo(function SchedulerLayout(props) {
       firstDay={firstDay}
       people={people}
       isBookedOnly={props.isBookedOnly}
-      onBookedOnlyChange={props.onBookedOnlyChange}
       rowLimit={rowLimit}
       onEndReached={extendRowLimit}
       topRowIndex={topRowIndex}
@@ -69,6 +69,11 @@ const SchedulerLayout = memo(function SchedulerLayout(props) {
       <RangeNotice getRange={(firstDay) => ({ firstDay, dayCount })} />
       <View style={styles.grid}>
         <ColumnLines metrics={metrics} />
+        <BookedOnlyToggle
+          isChecked={props.isBookedOnly}
+          width={metrics.nameWidth}
+          onChange={props.onBookedOnlyChange}
+        />
         <PageStack key={`${filterKey} ${dayCount}`} renderPage={renderPage} />
       </View>
       {entrySheet}
