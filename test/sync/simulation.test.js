@@ -53,3 +53,23 @@ test('the simulation detects a cursor without overlap', async () => {
   }));
   assert.match(message, /^Wrong record/);
 });
+
+test('an edit that is acknowledged after its record was purged does not revive the record', () => {
+  const createStep = (type, fields) => ({
+    type,
+    deviceIndex: 0,
+    recordIndex: 0,
+    variant: 0,
+    pauseMs: 0,
+    ...fields,
+  });
+  const steps = [
+    createStep('editTitle'),
+    createStep('restartApp'),
+    createStep('deleteRecord', { deviceIndex: 1, pauseMs: 20_000 }),
+    createStep('stayAwayForWeeks'),
+  ];
+  const history = { profiles: ['booker', 'booker'], steps, latenciesMs: [1], commitLagsMs: [0] };
+
+  return assert.doesNotReject(runHistory(history));
+});

@@ -17,14 +17,14 @@ export function createOverlay({ identity, onSettled }) {
     getOrInsert(entriesByRecord, getRecordKey(operation), () => new Map()).set(operation.id, entry);
   }
 
-  function removeEntry({ operation }) {
+  function removeEntry({ operation, state }) {
     const recordKey = getRecordKey(operation);
     const entries = entriesByRecord.get(recordKey);
     processedIds.delete(operation.id);
-    if (entries?.delete(operation.id) && entries.size === 0) {
-      entriesByRecord.delete(recordKey);
-      baseRecords.delete(recordKey);
-    }
+    if (!entries?.delete(operation.id)) return;
+    if (entries.size === 0) entriesByRecord.delete(recordKey);
+    // The base record can predate a settled operation, and would then show the earlier values.
+    if (entries.size === 0 || state === 'settled') baseRecords.delete(recordKey);
   }
 
   function getEntries(collection, recordId) {
@@ -36,20 +36,25 @@ export function createOverlay({ identity, onSettled }) {
     const entries = getEntries(collection, recordId);
     if (entries.length === 0) return serverRecord;
     const recordKey = getRecordKey({ collection, recordId });
-    if (serverRecord) baseRecords.set(recordKey, { collection, record: serverRecord });
-    const baseRecord = baseRecords.get(recordKey)?.record;
+    const isSettled = ({ state, revision }) =>
+      state === 'applied' && revision <= (serverRecord?.revision ?? 0);
+    // Without a `serverRecord`, an entry settles here only if the record has been purged.
+    if (entries.some(isSettled)) baseRecords.delete(recordKey);
+    const baseRecord = serverRecord ?? baseRecords.get(recordKey)?.record;
     const lastProcessedIndex = entries.findIndex(
       ({ operation }) => operation.id === baseRecord?.lastOperationId,
     );
     let record = baseRecord;
     entries.forEach((entry, index) => {
-      const { operation, state, revision, queuedAt } = entry;
+      const { operation, queuedAt } = entry;
       if (index <= lastProcessedIndex) processedIds.add(operation.id);
-      if (state === 'applied' && revision <= (serverRecord?.revision ?? 0)) onSettled(entry);
+      if (isSettled(entry)) onSettled(entry);
       else if (!processedIds.has(operation.id)) {
         record = applyOperation(record, operation, { ...identity, now: queuedAt });
       }
     });
+    if (serverRecord && entriesByRecord.has(recordKey))
+      baseRecords.set(recordKey, { collection, record: serverRecord });
     return record;
   }
 
