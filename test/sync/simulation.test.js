@@ -54,22 +54,31 @@ test('the simulation detects a cursor without overlap', async () => {
   assert.match(message, /^Wrong record/);
 });
 
-test('an edit that is acknowledged after its record was purged does not revive the record', () => {
-  const createStep = (type, fields) => ({
-    type,
-    deviceIndex: 0,
-    recordIndex: 0,
-    variant: 0,
-    pauseMs: 0,
-    ...fields,
-  });
-  const steps = [
+function createStep(type, fields) {
+  return { type, deviceIndex: 0, recordIndex: 0, variant: 0, pauseMs: 0, ...fields };
+}
+
+const STEPS_BY_ACKNOWLEDGEMENT_TIME = {
+  after: [
     createStep('editTitle'),
     createStep('restartApp'),
     createStep('deleteRecord', { deviceIndex: 1, pauseMs: 20_000 }),
     createStep('stayAwayForWeeks'),
-  ];
-  const history = { profiles: ['booker', 'booker'], steps, latenciesMs: [1], commitLagsMs: [0] };
+  ],
+  before: [
+    createStep('delaySnapshots', { variant: 1 }),
+    createStep('editTitle'),
+    createStep('deleteRecord'),
+    createStep('createEvent'),
+    createStep('restartApp'),
+    createStep('stayAwayForWeeks', { deviceIndex: 1 }),
+    createStep('replyToEvent'),
+  ],
+};
 
-  return assert.doesNotReject(runHistory(history));
-});
+for (const [time, steps] of Object.entries(STEPS_BY_ACKNOWLEDGEMENT_TIME)) {
+  test(`an acknowledgement ${time} the device learns of a purge does not revive the record`, () => {
+    const history = { profiles: ['booker', 'booker'], steps, latenciesMs: [1], commitLagsMs: [0] };
+    return assert.doesNotReject(runHistory(history));
+  });
+}

@@ -1,6 +1,11 @@
 import { getOrInsert } from '@callboard/core/collections';
 import { applyOperation, getRecordKey } from '@callboard/core/operations';
 
+/** An acknowledged `revision` of 0 means that the record has been purged. */
+function hasReachedRevision(serverRecord, revision) {
+  return revision > 0 ? serverRecord?.revision >= revision : !serverRecord;
+}
+
 /**
  * Lays queued operations over server records. An acknowledged operation stays in the overlay until
  * the server record reaches its `revision`; `onSettled(entry)` is called at that moment.
@@ -37,8 +42,7 @@ export function createOverlay({ identity, onSettled }) {
     if (entries.length === 0) return serverRecord;
     const recordKey = getRecordKey({ collection, recordId });
     const isSettled = ({ state, revision }) =>
-      state === 'applied' && revision <= (serverRecord?.revision ?? 0);
-    // Without a `serverRecord`, an entry settles here only if the record has been purged.
+      state === 'applied' && hasReachedRevision(serverRecord, revision);
     if (entries.some(isSettled)) baseRecords.delete(recordKey);
     const baseRecord = serverRecord ?? baseRecords.get(recordKey)?.record;
     const lastProcessedIndex = entries.findIndex(
