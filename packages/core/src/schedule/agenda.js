@@ -10,7 +10,7 @@ export function getAgenda(index, { now, personId = null, limit = Infinity }) {
   let eventCount = 0;
   let cursor = now;
   for (const bucket of index.getDayBuckets({ start: now, end: Infinity })) {
-    if (personId && bucket.filterPersonBookings(personId).length === 0) continue;
+    if (personId && !bucket.hasPerson(personId)) continue;
     const bucketStart = bucket.dayNumber * DAY_MS;
     cursor = Math.max(cursor, bucketStart);
     while (cursor < bucketStart + DAY_MS) {

@@ -60,6 +60,10 @@ class DayBucket {
       .map(({ event }) => createEventBooking(event, personId));
   }
 
+  hasPerson(personId) {
+    return this.entries.some(({ event }) => isOnEvent(event, personId));
+  }
+
   /** An entry is in every bucket that it touches; only the first one within `interval` reports it. */
   isFirstBucketOf(entry, interval) {
     return (
